@@ -1,0 +1,65 @@
+import type { Camera, CameraPermission, CameraPreviewProps } from "@berapa/client/scan/camera";
+import { createElement, type ReactNode, useEffect, useEffectEvent } from "react";
+import { createStore, useStore } from "zustand";
+
+/** The part of a camera that produces images. */
+export type FrameSource = Pick<Camera, "Preview" | "captureFrame">;
+
+/** `starting` never calls `onReady`; `unavailable` calls `onError`. */
+export type CameraBehavior = "ready" | "starting" | "unavailable";
+
+export type FakeCamera = Camera & {
+  setBehavior(behavior: CameraBehavior): void;
+  setPermission(permission: CameraPermission): void;
+  /** Sets the user's answer to the system prompt, which appears only while `undetermined`. */
+  setPromptResponse(response: "granted" | "denied"): void;
+  getOpenSettingsCount(): number;
+};
+
+/** Adds a simulated permission, initially granted, and fault injection to `frameSource`. */
+export function createFakeCamera(
+  frameSource: FrameSource,
+  onPromptAnswered?: (permission: CameraPermission) => void,
+): FakeCamera {
+  const behaviorStore = createStore<CameraBehavior>(() => "ready");
+  let currentPermission: CameraPermission = "granted";
+  let promptResponse: CameraPermission = "granted";
+  let openSettingsCount = 0;
+
+  function Preview(props: CameraPreviewProps): ReactNode {
+    const behavior = useStore(behaviorStore);
+    const reportError = useEffectEvent(props.onError);
+
+    useEffect(() => {
+      if (behavior === "unavailable") {
+        reportError(new Error('Camera failed to start: behavior is "unavailable"'));
+      }
+    }, [behavior]);
+
+    return behavior === "ready" ? createElement(frameSource.Preview, props) : null;
+  }
+
+  return {
+    Preview,
+    captureFrame: frameSource.captureFrame,
+    getPermission: async () => currentPermission,
+    async requestPermission() {
+      if (currentPermission === "undetermined") {
+        currentPermission = promptResponse;
+        onPromptAnswered?.(currentPermission);
+      }
+      return currentPermission;
+    },
+    async openSystemSettings() {
+      openSettingsCount += 1;
+    },
+    setBehavior: (behavior) => behaviorStore.setState(behavior),
+    setPermission(permission) {
+      currentPermission = permission;
+    },
+    setPromptResponse(response) {
+      promptResponse = response;
+    },
+    getOpenSettingsCount: () => openSettingsCount,
+  };
+}

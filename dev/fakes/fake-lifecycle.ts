@@ -1,0 +1,24 @@
+import type { AppLifecycle } from "@berapa/client/device/device-services";
+import { createStore } from "zustand/vanilla";
+
+export type FakeLifecycle = AppLifecycle & {
+  setForeground(isInForeground: boolean): void;
+  /** Moves to the background and back, which makes the app reread the clock and permissions. */
+  resumeApp(): void;
+};
+
+/** Starts in the foreground. */
+export function createFakeLifecycle(): FakeLifecycle {
+  const foregroundStore = createStore<boolean>(() => true);
+
+  return {
+    isInForeground: foregroundStore.getState,
+    subscribe: (listener) =>
+      foregroundStore.subscribe((isInForeground) => listener(isInForeground)),
+    setForeground: (isInForeground) => foregroundStore.setState(isInForeground),
+    resumeApp() {
+      foregroundStore.setState(false);
+      foregroundStore.setState(true);
+    },
+  };
+}
