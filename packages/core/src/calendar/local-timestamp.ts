@@ -1,0 +1,21 @@
+/** One instant with the wall-clock date (`YYYY-MM-DD`) and time (`HH:mm`) where it occurred. */
+export type LocalTimestamp = { instant: string; localDate: string; localTime: string };
+
+/** Takes `timeZone` explicitly because Hermes's `Date` can keep the zone that it started in. */
+export function createLocalTimestamp(time: Date, timeZone: string): LocalTimestamp {
+  const formattedTime = new Intl.DateTimeFormat("en-US", {
+    timeZone,
+    year: "numeric",
+    month: "2-digit",
+    day: "2-digit",
+    hour: "2-digit",
+    minute: "2-digit",
+    hourCycle: "h23",
+  }).format(time);
+  const [month, day, year, hour, minute] = formattedTime.split(/\D+/);
+  return {
+    instant: time.toISOString(),
+    localDate: `${year}-${month}-${day}`,
+    localTime: `${hour}:${minute}`,
+  };
+}
