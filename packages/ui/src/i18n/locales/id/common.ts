@@ -1,0 +1,61 @@
+import type { Translation } from "../../translation";
+import type { common as english } from "../en/common";
+
+export const common: Translation<typeof english> = {
+  back: "Kembali",
+  cancel: "Batal",
+  change: "Ubah",
+  clear: "Kosongkan",
+  close: "Tutup",
+  continue: "Lanjut",
+  delete: "Hapus",
+  discard: "Buang",
+  dismiss: "Abaikan",
+  done: "Selesai",
+  edit: "Ubah",
+  loading: "Memuat",
+  moreActions: "Tindakan lainnya",
+  pro: "Pro",
+  quantity: "Jumlah",
+  remove: "Hapus",
+  retry: "Coba lagi",
+  save: "Simpan",
+  today: "Hari ini",
+  undo: "Urungkan",
+  yesterday: "Kemarin",
+  clearSearch: "Hapus pencarian",
+  tabs: {
+    scan: "Pindai",
+    total: "Total",
+    journal: "Jurnal",
+    summaries: "Ringkasan",
+    settings: "Pengaturan",
+  },
+  categories: {
+    groceries: "Sembako",
+    food: "Makanan",
+    shopping: "Belanja",
+    transport: "Transpor",
+    other: "Lainnya",
+  },
+  category: "Kategori",
+  entryCount_other: "{{count}} entri",
+  entryRow: {
+    edited: "diubah",
+    notConverted: "Belum dikonversi",
+  },
+  stepper: {
+    decrease: "Kurangi {{label}}",
+    increase: "Tambah {{label}}",
+  },
+  keypad: {
+    backspace: "Hapus angka terakhir",
+    decimalSeparator: "Pemisah desimal",
+  },
+  unsavedInput: {
+    title: "Buang perubahan?",
+    message: "Yang Anda masukkan belum disimpan.",
+    discard: "Buang perubahan",
+    keepEditing: "Lanjut mengubah",
+  },
+};

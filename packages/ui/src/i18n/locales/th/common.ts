@@ -1,0 +1,61 @@
+import type { Translation } from "../../translation";
+import type { common as english } from "../en/common";
+
+export const common: Translation<typeof english> = {
+  back: "ย้อนกลับ",
+  cancel: "ยกเลิก",
+  change: "เปลี่ยน",
+  clear: "ล้าง",
+  close: "ปิด",
+  continue: "ดำเนินการต่อ",
+  delete: "ลบ",
+  discard: "ทิ้ง",
+  dismiss: "ปิดไป",
+  done: "เสร็จ",
+  edit: "แก้ไข",
+  loading: "กำลังโหลด",
+  moreActions: "ตัวเลือกเพิ่มเติม",
+  pro: "Pro",
+  quantity: "จำนวน",
+  remove: "นำออก",
+  retry: "ลองอีกครั้ง",
+  save: "บันทึก",
+  today: "วันนี้",
+  undo: "เลิกทำ",
+  yesterday: "เมื่อวาน",
+  clearSearch: "ล้างคำค้นหา",
+  tabs: {
+    scan: "สแกน",
+    total: "ยอดรวม",
+    journal: "บันทึก",
+    summaries: "สรุป",
+    settings: "ตั้งค่า",
+  },
+  categories: {
+    groceries: "ของชำ",
+    food: "อาหาร",
+    shopping: "ช้อปปิ้ง",
+    transport: "เดินทาง",
+    other: "อื่นๆ",
+  },
+  category: "หมวดหมู่",
+  entryCount_other: "{{count}} รายการ",
+  entryRow: {
+    edited: "แก้ไขแล้ว",
+    notConverted: "ยังไม่ได้แปลง",
+  },
+  stepper: {
+    decrease: "ลด{{label}}",
+    increase: "เพิ่ม{{label}}",
+  },
+  keypad: {
+    backspace: "ลบตัวเลขสุดท้าย",
+    decimalSeparator: "จุดทศนิยม",
+  },
+  unsavedInput: {
+    title: "ทิ้งการเปลี่ยนแปลงไหม",
+    message: "ข้อมูลที่กรอกยังไม่ได้บันทึก",
+    discard: "ทิ้งการเปลี่ยนแปลง",
+    keepEditing: "แก้ไขต่อ",
+  },
+};

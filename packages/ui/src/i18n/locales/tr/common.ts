@@ -1,0 +1,62 @@
+import type { Translation } from "../../translation";
+import type { common as english } from "../en/common";
+
+export const common: Translation<typeof english> = {
+  back: "Geri",
+  cancel: "Vazgeç",
+  change: "Değiştir",
+  clear: "Temizle",
+  close: "Kapat",
+  continue: "Devam",
+  delete: "Sil",
+  discard: "Vazgeç",
+  dismiss: "Yok say",
+  done: "Bitti",
+  edit: "Düzenle",
+  loading: "Yükleniyor",
+  moreActions: "Diğer işlemler",
+  pro: "Pro",
+  quantity: "Adet",
+  remove: "Kaldır",
+  retry: "Tekrar dene",
+  save: "Kaydet",
+  today: "Bugün",
+  undo: "Geri al",
+  yesterday: "Dün",
+  clearSearch: "Aramayı temizle",
+  tabs: {
+    scan: "Tara",
+    total: "Toplam",
+    journal: "Günlük",
+    summaries: "Özetler",
+    settings: "Ayarlar",
+  },
+  categories: {
+    groceries: "Market",
+    food: "Yemek",
+    shopping: "Alışveriş",
+    transport: "Ulaşım",
+    other: "Diğer",
+  },
+  category: "Kategori",
+  entryCount_one: "{{count}} kayıt",
+  entryCount_other: "{{count}} kayıt",
+  entryRow: {
+    edited: "düzenlendi",
+    notConverted: "Çevrilmedi",
+  },
+  stepper: {
+    decrease: "{{label}}: azalt",
+    increase: "{{label}}: artır",
+  },
+  keypad: {
+    backspace: "Son rakamı sil",
+    decimalSeparator: "Ondalık ayırıcı",
+  },
+  unsavedInput: {
+    title: "Değişiklikler silinsin mi?",
+    message: "Girdikleriniz henüz kaydedilmedi.",
+    discard: "Değişiklikleri sil",
+    keepEditing: "Düzenlemeye devam et",
+  },
+};

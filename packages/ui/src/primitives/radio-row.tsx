@@ -1,0 +1,16 @@
+import type { ReactElement } from "react";
+import { ListRow } from "./list-row";
+import type { RowLayoutProps } from "./row-layout";
+
+type RadioRowProps = RowLayoutProps & { isSelected: boolean; onPress(): void };
+
+export function RadioRow({ isSelected, ...rowProps }: RadioRowProps): ReactElement {
+  return (
+    <ListRow
+      role="radio"
+      aria-checked={isSelected}
+      accessory={isSelected ? "check" : "none"}
+      {...rowProps}
+    />
+  );
+}

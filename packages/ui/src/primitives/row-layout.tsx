@@ -1,0 +1,93 @@
+import type { ReactElement, ReactNode } from "react";
+import { type AccessibilityProps, Pressable, View } from "react-native";
+import { createThemedStyles } from "../theme/create-themed-styles";
+import type { IconComponent } from "../theme/icon";
+import type { Tone } from "../theme/theme";
+import { OPACITY, SIZE, SPACE } from "../theme/tokens";
+import { AppText } from "./app-text";
+import { IconTile } from "./icon-tile";
+
+export type RowLayoutProps = AccessibilityProps & {
+  title: string;
+  subtitle?: string;
+  maxTitleLineCount?: number;
+  icon?: IconComponent;
+  /** Colours the icon tile; "error" also colours the title. */
+  tone?: Tone;
+  /** Replaces the icon tile. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  isDisabled?: boolean;
+  onPress?(): void;
+};
+
+/** The layout and press feedback that ListRow, SwitchRow, RadioRow and EntryRow share. */
+export function RowLayout({
+  title,
+  subtitle,
+  maxTitleLineCount,
+  icon,
+  tone,
+  leading,
+  trailing,
+  isDisabled = false,
+  onPress,
+  ...accessibilityProps
+}: RowLayoutProps): ReactElement {
+  const styles = useStyles();
+  const rowStyle = [styles.row, isDisabled && styles.disabled];
+  const content = (
+    <>
+      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      <View style={styles.textColumn}>
+        <AppText
+          variant="rowTitle"
+          color={tone === "error" ? "errorText" : "textPrimary"}
+          numberOfLines={maxTitleLineCount}
+        >
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing}
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View style={rowStyle} {...accessibilityProps}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [rowStyle, pressed && styles.pressed]}
+      {...accessibilityProps}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.md,
+    minHeight: SIZE.row,
+    paddingHorizontal: SPACE.rowPadding,
+    paddingVertical: 10,
+    backgroundColor: colors.surface,
+  },
+  pressed: { backgroundColor: colors.surfaceMuted },
+  disabled: { opacity: OPACITY.disabled },
+  textColumn: { flex: 1, gap: 1 },
+}));

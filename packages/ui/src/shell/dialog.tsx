@@ -1,0 +1,80 @@
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView } from "react-native";
+import Animated from "react-native-reanimated";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { AppText } from "../primitives/app-text";
+import { useAnnouncement } from "../states/use-announcement";
+import { createThemedStyles } from "../theme/create-themed-styles";
+import { RADIUS, SPACE } from "../theme/tokens";
+import { Backdrop } from "./backdrop";
+import { Overlay } from "./overlay";
+import { useOverlayOpacity } from "./overlay-layer";
+
+type DialogCardProps = {
+  title: string;
+  message?: string;
+  /** Without it, the backdrop and the back button do nothing. */
+  onClose?(): void;
+  children: ReactNode;
+};
+
+export function Dialog({
+  isOpen,
+  ...cardProps
+}: DialogCardProps & { isOpen: boolean }): ReactElement {
+  return (
+    <Overlay isOpen={isOpen} onBackPress={() => cardProps.onClose?.()}>
+      <Backdrop onPress={cardProps.onClose} />
+      <DialogCard {...cardProps} />
+    </Overlay>
+  );
+}
+
+function DialogCard({ title, message, onClose, children }: DialogCardProps): ReactElement {
+  const styles = useStyles();
+  const opacity = useOverlayOpacity();
+  useAnnouncement(title);
+  return (
+    <SafeAreaView style={styles.container}>
+      <Animated.View
+        role="alertdialog"
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={[styles.card, { opacity }]}
+      >
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+          {message ? (
+            <AppText variant="bodySmall" color="textSecondary">
+              {message}
+            </AppText>
+          ) : null}
+          {children}
+        </ScrollView>
+      </Animated.View>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    padding: SPACE.xl,
+    pointerEvents: "box-none",
+  },
+  card: {
+    width: "100%",
+    maxWidth: 380,
+    flexShrink: 1,
+    overflow: "hidden",
+    borderRadius: RADIUS.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: SPACE.sm, padding: SPACE.screenMargin },
+}));
