@@ -1,5 +1,5 @@
 import { writeFileSync } from "node:fs";
-
+import { LANGUAGE_CODES } from "@berapa/core/settings/language";
 import { LATIN_SYMBOLS } from "./latin-symbols";
 import {
   getDefaultLocale,
@@ -10,7 +10,6 @@ import {
   readRegionNames,
 } from "./read-cldr";
 
-const LANGUAGE_CODES = ["en", "id", "th", "tr"];
 const OUTPUT_DIRECTORY = new URL("../../packages/core/src/currencies/", import.meta.url);
 
 const regionCurrencies = readRegionCurrencies();

@@ -1,4 +1,4 @@
-import Decimal from "decimal.js";
+import { Decimal } from "../money/decimal";
 
 const THOUSAND = 1000;
 
