@@ -62,3 +62,23 @@ export function isDateInRange(date: string, range: DateRange): boolean {
 export function isMonthInRange(month: string, range: DateRange): boolean {
   return month >= getMonth(range.startDate) && month <= getMonth(range.endDate);
 }
+
+export function mergeRanges(first: DateRange, second: DateRange): DateRange {
+  return {
+    startDate: first.startDate < second.startDate ? first.startDate : second.startDate,
+    endDate: first.endDate > second.endDate ? first.endDate : second.endDate,
+  };
+}
+
+/** The smallest range that contains all of `ranges`; null when there are none. */
+export function getEnclosingRange(ranges: DateRange[]): DateRange | null {
+  return ranges.length === 0 ? null : ranges.reduce(mergeRanges);
+}
+
+/** Orders dates or instants in ISO 8601 form. */
+export function compareNewestFirst(first: string, second: string): number {
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? 1 : -1;
+}

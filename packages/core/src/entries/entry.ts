@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { compareNewestFirst } from "../calendar/local-date";
 import { conversionTermsSchema } from "../money/conversion-terms";
 import { amountSchema, positiveAmountSchema } from "../money/money";
 import { CATEGORIES } from "./category";
@@ -33,11 +34,8 @@ export const entrySchema = z.object({
 export type Entry = z.infer<typeof entrySchema>;
 
 export function compareEntriesNewestFirst(first: Entry, second: Entry): number {
-  if (first.localDate !== second.localDate) {
-    return first.localDate < second.localDate ? 1 : -1;
-  }
-  if (first.createdAt !== second.createdAt) {
-    return first.createdAt < second.createdAt ? 1 : -1;
-  }
-  return 0;
+  return (
+    compareNewestFirst(first.localDate, second.localDate) ||
+    compareNewestFirst(first.createdAt, second.createdAt)
+  );
 }

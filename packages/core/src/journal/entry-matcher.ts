@@ -1,6 +1,7 @@
 import type { Category } from "../entries/category";
 import type { Entry } from "../entries/entry";
 import { getSourceTotalAmount } from "../entries/entry-totals";
+import type { Session } from "../sessions/session";
 import { normalizeSearchText } from "../text/normalize-search-text";
 
 export const MAX_SEARCH_QUERY_LENGTH = 120;
@@ -13,7 +14,7 @@ export type EntryMatcher = (entry: Entry) => boolean;
 export type SearchLabels = {
   /** In the user's language. */
   categoryLabels: Record<Category, string>;
-  sessionNamesById: Map<string, string | null>;
+  sessionsById: Map<string, Pick<Session, "name">>;
 };
 
 function createAmountMatcher(term: string): EntryMatcher {
@@ -61,7 +62,7 @@ function createTextMatcher(term: string, labels: SearchLabels): EntryMatcher {
     entry.sourceCurrency === currencyCode ||
     containsTerm(entry.note) ||
     containsTerm(labels.categoryLabels[entry.category]) ||
-    containsTerm(labels.sessionNamesById.get(entry.sessionId));
+    containsTerm(labels.sessionsById.get(entry.sessionId)?.name);
 }
 
 /** Every word of `query` must match the note, session name, category, currency or an amount. */

@@ -5,6 +5,9 @@ import { Decimal } from "./decimal";
 /** `amount` is a decimal string. */
 export type Money = { amount: string; currencyCode: string };
 
+/** The largest price or limit that can be read or typed. */
+export const MAX_AMOUNT = 1e12;
+
 /** Accepts retired codes too, so that stored entries stay valid. */
 export const currencyCodeSchema = z.string().regex(/^[A-Z]{3}$/);
 

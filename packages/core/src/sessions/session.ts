@@ -1,5 +1,10 @@
 import { z } from "zod";
-import { isDateInRange } from "../calendar/local-date";
+import {
+  compareNewestFirst,
+  getPeriodRange,
+  isDateInRange,
+  mergeRanges,
+} from "../calendar/local-date";
 import { normalizeOptionalText } from "../entries/optional-text";
 
 export const MAX_SESSION_NAME_LENGTH = 60;
@@ -31,12 +36,13 @@ export function setSessionName(session: Session, name: string | null): Session {
 /** Returns the same object when `session.dateRange` already contains `date`. */
 export function extendDateRange(session: Session, date: string): Session {
   const { dateRange } = session;
-  if (dateRange === null) {
-    return { ...session, dateRange: { startDate: date, endDate: date } };
-  }
-  if (isDateInRange(date, dateRange)) {
+  if (dateRange !== null && isDateInRange(date, dateRange)) {
     return session;
   }
-  const extension = date < dateRange.startDate ? { startDate: date } : { endDate: date };
-  return { ...session, dateRange: { ...dateRange, ...extension } };
+  const dayRange = getPeriodRange("day", date);
+  return { ...session, dateRange: mergeRanges(dateRange ?? dayRange, dayRange) };
+}
+
+export function compareSessionsNewestFirst(first: Session, second: Session): number {
+  return compareNewestFirst(first.closedAt ?? first.startedAt, second.closedAt ?? second.startedAt);
 }

@@ -1,0 +1,31 @@
+import { entrySchema } from "@berapa/core/entries/entry";
+import { sessionSchema } from "@berapa/core/sessions/session";
+import { settingsSchema } from "@berapa/core/settings/settings";
+import { z } from "zod";
+
+// Backup format version 1; docs/storage.md describes it.
+
+export const BACKUP_FORMAT_NAME = "berapa-backup";
+export const BACKUP_FORMAT_VERSION = 1;
+export const MAX_BACKUP_SIZE_IN_MEGABYTES = 50;
+
+export const backupHeaderSchema = z.object({
+  format: z.literal(BACKUP_FORMAT_NAME),
+  version: z.int().positive(),
+});
+
+/** The items of `sessions` and `entries` are validated one by one, in time slices. */
+export const backupBodySchema = z.object({
+  createdAt: z.iso.datetime(),
+  settings: settingsSchema,
+  sessions: z.array(z.unknown()),
+  entries: z.array(z.unknown()),
+});
+
+export const backupEntrySchema = entrySchema
+  .omit({ rawText: true })
+  .transform((entry) => ({ ...entry, rawText: "" }));
+
+export const backupSessionSchema = sessionSchema
+  .omit({ dateRange: true })
+  .transform((session) => ({ ...session, dateRange: null }));

@@ -1,0 +1,47 @@
+import { useEffect, useMemo } from "react";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+import { useAppStores } from "../app/app-stores";
+import { visitInTimeSlices } from "../time/time-slicing";
+import { loadMonth } from "./journal-months";
+import type { JournalMonth, JournalState } from "./journal-state";
+
+export type LoadedMonths = { journalMonths: JournalMonth[]; isLoading: boolean };
+
+/** Reads the months that `selectMonths` names, in order, and returns those read so far. */
+export function useMonths(selectMonths: (state: JournalState) => string[]): LoadedMonths {
+  const stores = useAppStores();
+  const months = useStore(stores.journal, useShallow(selectMonths));
+  const journalMonths = useStore(
+    stores.journal,
+    useShallow(({ loadedMonths }) => months.flatMap((month) => loadedMonths[month] ?? [])),
+  );
+
+  useEffect(() => {
+    const { loadedMonths } = stores.journal.getState();
+    const missingMonths = months.filter((month) => loadedMonths[month] === undefined);
+    const controller = new AbortController();
+    void visitInTimeSlices(missingMonths, (month) => loadMonth(stores, month), {
+      signal: controller.signal,
+    });
+    return () => controller.abort();
+  }, [stores, months]);
+
+  return { journalMonths, isLoading: journalMonths.length < months.length };
+}
+
+/** Maps each month once while `mapMonth` is stable, so that a change recomputes only its month. */
+export function useMappedMonths<Result extends object>(
+  journalMonths: JournalMonth[],
+  mapMonth: (journalMonth: JournalMonth) => Result,
+): Result[] {
+  const mapMonthWithCache = useMemo(() => {
+    const cache = new WeakMap<JournalMonth, Result>();
+    return (journalMonth: JournalMonth): Result => {
+      const result = cache.get(journalMonth) ?? mapMonth(journalMonth);
+      cache.set(journalMonth, result);
+      return result;
+    };
+  }, [mapMonth]);
+  return useMemo(() => journalMonths.map(mapMonthWithCache), [journalMonths, mapMonthWithCache]);
+}
