@@ -7,6 +7,15 @@ export const { FLOAT, INT32 } = TensorProto.DataType;
 
 export type GraphNode = onnx.NodeProto;
 
+export type FloatTensor = { dims: number[]; values: Float32Array };
+
+export type Convolution = {
+  inputName: string;
+  kernel: FloatTensor;
+  bias: FloatTensor;
+  attributes: onnx.IAttributeProto[];
+};
+
 /** The editable part of a model. `nodes` are in topological order. */
 export type Graph = { nodes: GraphNode[]; outputs: onnx.IValueInfoProto[] };
 
@@ -18,8 +27,22 @@ export function editModel(modelPath: string, editGraph: (graph: Graph) => Graph)
     nodes: graph.node.map((node) => NodeProto.create(node)),
     outputs: graph.output,
   });
-  model.graph = { ...graph, node: nodes, output: outputs };
+  model.graph = { ...graph, node: removeUnusedNodes({ nodes, outputs }), output: outputs };
   return ModelProto.encode(model).finish();
+}
+
+function removeUnusedNodes({ nodes, outputs }: Graph): GraphNode[] {
+  const usedNames = new Set(outputs.map((output) => output.name));
+  const usedNodes: GraphNode[] = [];
+  for (const node of nodes.toReversed()) {
+    if (node.output.some((name) => usedNames.has(name))) {
+      usedNodes.push(node);
+      for (const name of node.input) {
+        usedNames.add(name);
+      }
+    }
+  }
+  return usedNodes.reverse();
 }
 
 export function createNode(
@@ -36,12 +59,37 @@ export function createNode(
   });
 }
 
-export function createConstantNode(name: string, dims: number[], values: Float32Array): GraphNode {
+export function createConstantNode(name: string, { dims, values }: FloatTensor): GraphNode {
   const rawData = new Uint8Array(values.buffer, values.byteOffset, values.byteLength);
   const tensor = { dims, dataType: FLOAT, rawData };
   return createNode("Constant", [], name, [
     { name: "value", type: AttributeProto.AttributeType.TENSOR, t: tensor },
   ]);
+}
+
+export function createConvolutionNodes(outputName: string, convolution: Convolution): GraphNode[] {
+  const { inputName, kernel, bias, attributes } = convolution;
+  const kernelName = `${inputName}-${outputName}.kernel`;
+  const biasName = `${inputName}-${outputName}.bias`;
+  return [
+    createConstantNode(kernelName, kernel),
+    createConstantNode(biasName, bias),
+    createNode("Conv", [inputName, kernelName, biasName], outputName, attributes),
+  ];
+}
+
+/** Returns null unless `node` is a float constant. */
+export function readConstant(node: GraphNode | undefined): FloatTensor | null {
+  const tensor = node?.opType === "Constant" ? node.attribute[0]?.t : null;
+  if (tensor?.dataType !== FLOAT || !tensor.rawData) {
+    return null;
+  }
+  const alignedBytes = new Uint8Array(tensor.rawData);
+  return { dims: (tensor.dims ?? []).map(Number), values: new Float32Array(alignedBytes.buffer) };
+}
+
+export function createFloatAttribute(name: string, value: number): onnx.IAttributeProto {
+  return { name, type: AttributeProto.AttributeType.FLOAT, f: value };
 }
 
 export function createIntegerAttribute(
