@@ -13,3 +13,20 @@ export function useDamagedData(): DamagedData {
 export function acknowledgeDamagedData(stores: AppStores): void {
   stores.storageStatus.setState({ hasUnreportedDamage: false });
 }
+
+/** A truncated value may end inside the string, so the closing quote is optional. */
+const RAW_TEXT_FIELD_PATTERN = /"rawText":"(?:[^"\\]|\\.)*"?/g;
+
+/** Shares the quarantined values as stored, except for `rawText`, which never leaves the device. */
+export async function shareDamagedData({ database, services }: AppStores): Promise<void> {
+  const sections: string[] = [];
+  for (const key of database.listKeys(QUARANTINE_KEY_PREFIX)) {
+    const value = await database.runExclusive(() => database.readValue(key));
+    sections.push(`${key}\n${value?.replace(RAW_TEXT_FIELD_PATTERN, '"rawText":""')}\n`);
+  }
+  await services.files.shareFile({
+    fileName: "berapa-unreadable-data.txt",
+    mimeType: "text/plain",
+    text: sections.join("\n"),
+  });
+}

@@ -64,10 +64,9 @@ export function isMonthInRange(month: string, range: DateRange): boolean {
 }
 
 export function mergeRanges(first: DateRange, second: DateRange): DateRange {
-  return {
-    startDate: first.startDate < second.startDate ? first.startDate : second.startDate,
-    endDate: first.endDate > second.endDate ? first.endDate : second.endDate,
-  };
+  const { startDate } = first.startDate < second.startDate ? first : second;
+  const { endDate } = first.endDate > second.endDate ? first : second;
+  return { startDate, endDate };
 }
 
 /** The smallest range that contains all of `ranges`; null when there are none. */

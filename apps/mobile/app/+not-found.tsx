@@ -1,0 +1,3 @@
+import { UnknownRouteScreen } from "../src/shell/unknown-route-screen";
+
+export default UnknownRouteScreen;

@@ -1,0 +1,25 @@
+import { useAppStores } from "@berapa/client/app/app-stores";
+import { acknowledgeDamagedData, useDamagedData } from "@berapa/client/storage/damaged-data";
+import type { StorageFailure } from "@berapa/client/storage/storage-status";
+import { DamagedDataDialog, SaveFailureDialog } from "@berapa/ui/recovery/recovery-dialogs";
+import { ReadFailureView } from "@berapa/ui/recovery/recovery-views";
+import { Overlay } from "@berapa/ui/shell/overlay";
+import type { ReactNode } from "react";
+
+/** Shown above the current screen, which keeps its unsaved input. */
+export function StorageAlerts({ failure }: { failure: StorageFailure | null }): ReactNode {
+  const stores = useAppStores();
+  const { isUnreported } = useDamagedData();
+
+  if (failure?.operation === "read") {
+    return (
+      <Overlay isOpen onBackPress={failure.retry}>
+        <ReadFailureView onRetry={failure.retry} />
+      </Overlay>
+    );
+  }
+  if (failure?.operation === "write") {
+    return <SaveFailureDialog onRetry={failure.retry} onCancel={failure.cancel} />;
+  }
+  return isUnreported && <DamagedDataDialog onClose={() => acknowledgeDamagedData(stores)} />;
+}
