@@ -1,4 +1,50 @@
 import type { Translation } from "../../translation";
 import type { limits as english } from "../en/limits";
 
-export const limits: Translation<typeof english> = {};
+export const limits: Translation<typeof english> = {
+  title: "Batas",
+  subtitle: "Peringatan muncul di 80%. Anda tetap bisa menambah.",
+  day: {
+    name: "Batas harian",
+    span: "Tengah malam ke tengah malam",
+    current: "Hari ini",
+    change: "Ubah batas harian",
+    warningTitle: "Mendekati batas harian",
+    reachedTitle: "Batas harian tercapai",
+    remaining: "Sisa {{amount}} hari ini.",
+    exceededTitle: "Batas harian terlampaui",
+    excess: "Hari ini lebih {{amount}}.",
+  },
+  week: {
+    name: "Batas mingguan",
+    span: "Senin sampai Minggu",
+    current: "Minggu ini",
+    change: "Ubah batas mingguan",
+    warningTitle: "Mendekati batas mingguan",
+    reachedTitle: "Batas mingguan tercapai",
+    remaining: "Sisa {{amount}} minggu ini.",
+    exceededTitle: "Batas mingguan terlampaui",
+    excess: "Minggu ini lebih {{amount}}.",
+  },
+  month: {
+    name: "Batas bulanan",
+    span: "Setiap bulan kalender",
+    current: "Bulan ini",
+    change: "Ubah batas bulanan",
+    warningTitle: "Mendekati batas bulanan",
+    reachedTitle: "Batas bulanan tercapai",
+    remaining: "Sisa {{amount}} bulan ini.",
+    exceededTitle: "Batas bulanan terlampaui",
+    excess: "Bulan ini lebih {{amount}}.",
+  },
+  progress: "{{spentAmount}} dari {{limitAmount}}",
+  approximateAmount: "Sekitar {{amount}}",
+  noLimit: "Tanpa batas",
+  set: "Atur",
+  empty: {
+    title: "Ketahui sisa belanja Anda",
+    message: "Dengan batas harian, tiap harga menunjukkan sisa anggaran hari ini.",
+    action: "Atur batas harian",
+  },
+  removed: "Batas dihapus",
+};

@@ -1,4 +1,50 @@
 import type { Translation } from "../../translation";
 import type { limits as english } from "../en/limits";
 
-export const limits: Translation<typeof english> = {};
+export const limits: Translation<typeof english> = {
+  title: "วงเงิน",
+  subtitle: "แจ้งเตือนเมื่อถึง 80% และยังเพิ่มรายการได้เสมอ",
+  day: {
+    name: "วงเงินรายวัน",
+    span: "เที่ยงคืนถึงเที่ยงคืน",
+    current: "วันนี้",
+    change: "เปลี่ยนวงเงินรายวัน",
+    warningTitle: "ใกล้ถึงวงเงินรายวัน",
+    reachedTitle: "ใช้ครบวงเงินรายวันแล้ว",
+    remaining: "วันนี้เหลือ {{amount}}",
+    exceededTitle: "เกินวงเงินรายวัน",
+    excess: "วันนี้เกินมา {{amount}}",
+  },
+  week: {
+    name: "วงเงินรายสัปดาห์",
+    span: "วันจันทร์ถึงวันอาทิตย์",
+    current: "สัปดาห์นี้",
+    change: "เปลี่ยนวงเงินรายสัปดาห์",
+    warningTitle: "ใกล้ถึงวงเงินรายสัปดาห์",
+    reachedTitle: "ใช้ครบวงเงินรายสัปดาห์แล้ว",
+    remaining: "สัปดาห์นี้เหลือ {{amount}}",
+    exceededTitle: "เกินวงเงินรายสัปดาห์",
+    excess: "สัปดาห์นี้เกินมา {{amount}}",
+  },
+  month: {
+    name: "วงเงินรายเดือน",
+    span: "ตามเดือนปฏิทิน",
+    current: "เดือนนี้",
+    change: "เปลี่ยนวงเงินรายเดือน",
+    warningTitle: "ใกล้ถึงวงเงินรายเดือน",
+    reachedTitle: "ใช้ครบวงเงินรายเดือนแล้ว",
+    remaining: "เดือนนี้เหลือ {{amount}}",
+    exceededTitle: "เกินวงเงินรายเดือน",
+    excess: "เดือนนี้เกินมา {{amount}}",
+  },
+  progress: "{{spentAmount}} จาก {{limitAmount}}",
+  approximateAmount: "ประมาณ {{amount}}",
+  noLimit: "ไม่มีวงเงิน",
+  set: "ตั้ง",
+  empty: {
+    title: "รู้ว่ายังใช้ได้อีกเท่าไร",
+    message: "เมื่อตั้งวงเงินรายวัน ทุกราคาจะบอกว่างบวันนี้จะเหลือเท่าไร",
+    action: "ตั้งวงเงินรายวัน",
+  },
+  removed: "ลบวงเงินแล้ว",
+};

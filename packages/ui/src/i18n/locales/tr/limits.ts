@@ -1,4 +1,50 @@
 import type { Translation } from "../../translation";
 import type { limits as english } from "../en/limits";
 
-export const limits: Translation<typeof english> = {};
+export const limits: Translation<typeof english> = {
+  title: "Limitler",
+  subtitle: "%80’de uyarı alırsınız. Ekleme hiç engellenmez.",
+  day: {
+    name: "Günlük limit",
+    span: "Gece yarısından gece yarısına",
+    current: "Bugün",
+    change: "Günlük limiti değiştir",
+    warningTitle: "Günlük limite yaklaştınız",
+    reachedTitle: "Günlük limit doldu",
+    remaining: "Bugün {{amount}} kaldı.",
+    exceededTitle: "Günlük limit aşıldı",
+    excess: "Bugün {{amount}} aştınız.",
+  },
+  week: {
+    name: "Haftalık limit",
+    span: "Pazartesiden pazara",
+    current: "Bu hafta",
+    change: "Haftalık limiti değiştir",
+    warningTitle: "Haftalık limite yaklaştınız",
+    reachedTitle: "Haftalık limit doldu",
+    remaining: "Bu hafta {{amount}} kaldı.",
+    exceededTitle: "Haftalık limit aşıldı",
+    excess: "Bu hafta {{amount}} aştınız.",
+  },
+  month: {
+    name: "Aylık limit",
+    span: "Her takvim ayı",
+    current: "Bu ay",
+    change: "Aylık limiti değiştir",
+    warningTitle: "Aylık limite yaklaştınız",
+    reachedTitle: "Aylık limit doldu",
+    remaining: "Bu ay {{amount}} kaldı.",
+    exceededTitle: "Aylık limit aşıldı",
+    excess: "Bu ay {{amount}} aştınız.",
+  },
+  progress: "{{spentAmount}} / {{limitAmount}}",
+  approximateAmount: "Yaklaşık {{amount}}",
+  noLimit: "Limit yok",
+  set: "Belirle",
+  empty: {
+    title: "Ne kadar kaldığını bilin",
+    message: "Günlük limitle her fiyat, bugünkü bütçenizden ne kalacağını gösterir.",
+    action: "Günlük limit belirle",
+  },
+  removed: "Limit kaldırıldı",
+};
