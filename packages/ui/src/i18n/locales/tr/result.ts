@@ -1,4 +1,27 @@
 import type { Translation } from "../../translation";
 import type { result as english } from "../en/result";
 
-export const result: Translation<typeof english> = {};
+export const result: Translation<typeof english> = {
+  title: "Sonuç",
+  scannedPrice: "Etiketteki fiyat",
+  typedPrice: "Yazdığınız fiyat",
+  editedPrice: "Düzenlenen fiyat",
+  editPrice: "Fiyatı düzenle",
+  convertedAmount: "Sizin paranızla",
+  addToTotal: "Toplama ekle",
+  notSaved: "Eklenmedi. Tekrar deneyin.",
+  rateAge_one: "{{count}} gün önce",
+  rateAge_other: "{{count}} gün önce",
+  customRate: "Sizin kurunuz",
+  cardFee: "{{percent}} kart ücreti dahil",
+  ratesUnavailable: "Kurlar yok — bir kez internete bağlanın",
+  convertedLater: "Kurlar gelince çevrilecek.",
+  thousands: {
+    question: "Menülerde binler çoğu kez yazılmaz.",
+    accept: "{{amount}} kullan",
+  },
+  budget: {
+    remaining: "Bugünkü limitten {{amount}} kalır",
+    exceeded: "Bugünkü limit {{amount}} aşılır",
+  },
+};

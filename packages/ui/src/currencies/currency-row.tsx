@@ -1,0 +1,52 @@
+import { getCurrencyName } from "@berapa/core/currencies/currency-names";
+import { getCurrencySymbol } from "@berapa/core/currencies/currency-table";
+import { createMarketTerms } from "@berapa/core/money/conversion-terms";
+import { getDisplayRate } from "@berapa/core/money/display-rate";
+import type { RateSet } from "@berapa/core/rates/rate-set";
+import type { ReactElement } from "react";
+import { useLocale } from "../i18n/locale";
+import { useFormatters } from "../i18n/use-formatters";
+import { useTranslate } from "../i18n/use-translate";
+import { IconTile } from "../primitives/icon-tile";
+import { RadioRow } from "../primitives/radio-row";
+
+type CurrencyRowProps = {
+  currencyCode: string;
+  homeCurrency: string;
+  rateSet: RateSet | null;
+  isSelected: boolean;
+  onSelect(currencyCode: string): void;
+};
+
+export function CurrencyRow({
+  currencyCode,
+  homeCurrency,
+  rateSet,
+  isSelected,
+  onSelect,
+}: CurrencyRowProps): ReactElement {
+  const t = useTranslate();
+  const { languageCode } = useLocale();
+  const { formatRate } = useFormatters();
+
+  function formatSubtitle(): string {
+    const displayRate = getDisplayRate(createMarketTerms(currencyCode, homeCurrency, rateSet));
+    if (displayRate === null) {
+      return currencyCode;
+    }
+    const rateKey =
+      displayRate.baseCurrency === homeCurrency ? "unitsPerHomeUnit" : "homeUnitsPerUnit";
+    const rate = formatRate(displayRate.rate);
+    return `${currencyCode} · ${t(`currencies.${rateKey}`, { rate, homeCurrency })}`;
+  }
+
+  return (
+    <RadioRow
+      title={getCurrencyName(currencyCode, languageCode)}
+      subtitle={formatSubtitle()}
+      leading={<IconTile text={getCurrencySymbol(currencyCode)} />}
+      isSelected={isSelected}
+      onPress={() => onSelect(currencyCode)}
+    />
+  );
+}
