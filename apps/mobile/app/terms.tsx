@@ -1,0 +1,3 @@
+import { TermsScreen } from "../src/screens/legal/terms-screen";
+
+export default TermsScreen;
