@@ -67,3 +67,7 @@ export function selectLimitAlert(limits: LimitProgress[]): LimitProgress | null 
     null
   );
 }
+
+export function findDailyLimit(limits: LimitProgress[]): LimitProgress | null {
+  return limits.find(({ period }) => period === "day") ?? null;
+}

@@ -34,7 +34,7 @@ export function RateDetails({ terms, rateAge }: RateDetailsProps): ReactNode {
       <Divider />
       <View style={styles.row}>
         <AppText variant="caption" color="textSecondary" style={styles.rate}>
-          {`${formatExchangeRate(displayRate)}${dateSuffix}`}
+          {formatExchangeRate(displayRate) + dateSuffix}
         </AppText>
         {customRate !== null && <Badge icon={HandCoinsIcon} label={t("result.customRate")} />}
         {marketRateDate !== null && rateAge?.isStale && (

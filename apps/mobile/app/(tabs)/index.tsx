@@ -1,0 +1,3 @@
+import { ScanScreen } from "../../src/screens/scan/scan-screen";
+
+export default ScanScreen;

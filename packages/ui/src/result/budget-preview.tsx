@@ -1,0 +1,39 @@
+import { type LimitProgress, projectLimitProgress } from "@berapa/core/limits/limit-progress";
+import type { ReactElement } from "react";
+import { useFormatters } from "../i18n/use-formatters";
+import { useTranslate } from "../i18n/use-translate";
+import { AppText } from "../primitives/app-text";
+import { MAX_FONT_SCALE } from "../theme/tokens";
+
+const STATUS_COLORS = {
+  ok: "textSecondary",
+  warning: "warningText",
+  exceeded: "errorText",
+} as const;
+
+type BudgetPreviewProps = { dailyLimit: LimitProgress; homeAmount: string };
+
+/** Says where spending `homeAmount` would leave `dailyLimit`. */
+export function BudgetPreview({ dailyLimit, homeAmount }: BudgetPreviewProps): ReactElement {
+  const t = useTranslate();
+  const { formatAmountWithCode } = useFormatters();
+  const { status, remainingAmount, excessAmount, currencyCode } = projectLimitProgress(
+    dailyLimit,
+    homeAmount,
+  );
+  return (
+    <AppText
+      variant="caption"
+      weight={status === "ok" ? "regular" : "semibold"}
+      color={STATUS_COLORS[status]}
+      align="center"
+      maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+    >
+      {status === "exceeded"
+        ? t("result.budget.exceeded", { amount: formatAmountWithCode(excessAmount, currencyCode) })
+        : t("result.budget.remaining", {
+            amount: formatAmountWithCode(remainingAmount, currencyCode),
+          })}
+    </AppText>
+  );
+}

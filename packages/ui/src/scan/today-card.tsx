@@ -1,0 +1,104 @@
+import type { EntryTotals } from "@berapa/core/entries/entry-totals";
+import type { LimitProgress } from "@berapa/core/limits/limit-progress";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useFormatters } from "../i18n/use-formatters";
+import { useTranslate } from "../i18n/use-translate";
+import { MoneyText } from "../money/money-text";
+import { ProgressBar } from "../primitives/progress-bar";
+import { DARK_COLORS } from "../theme/colors";
+import { RADIUS, SPACE } from "../theme/tokens";
+import { useIsShortScreen } from "../theme/use-is-short-screen";
+import { OverlayText } from "./overlay-text";
+
+const FILL_COLORS = {
+  ok: DARK_COLORS.primaryText,
+  warning: DARK_COLORS.warning,
+  exceeded: DARK_COLORS.errorText,
+};
+
+type TodayCardProps = { totals: EntryTotals; dailyLimit: LimitProgress | null };
+
+export function TodayCard({ totals, dailyLimit }: TodayCardProps): ReactElement {
+  const t = useTranslate();
+  const { formatAmount } = useFormatters();
+  const isShortScreen = useIsShortScreen();
+  const { homeAmount, homeCurrency, entryCount, unconvertedCount } = totals;
+
+  function formatLimit({
+    status,
+    limitAmount,
+    remainingAmount,
+    excessAmount,
+  }: LimitProgress): string {
+    const isExceeded = status === "exceeded";
+    return t(isExceeded ? "scan.today.exceeded" : "scan.today.remaining", {
+      amount: formatAmount(isExceeded ? excessAmount : remainingAmount, homeCurrency),
+      limitAmount: formatAmount(limitAmount, homeCurrency),
+    });
+  }
+
+  return (
+    <View style={[styles.card, isShortScreen && styles.compactCard]}>
+      <View accessible style={styles.row}>
+        <View style={styles.total}>
+          <Caption text={t("common.today")} />
+          <MoneyText
+            amount={homeAmount}
+            currencyCode={homeCurrency}
+            size={isShortScreen ? "subtitle" : "title"}
+            weight="semibold"
+            color="textOnFill"
+            unitColor="cameraTextSecondary"
+          />
+        </View>
+        <View style={styles.details}>
+          {unconvertedCount > 0 && (
+            <Caption text={t("scan.today.unconverted", { count: unconvertedCount })} />
+          )}
+          {dailyLimit !== null && <Caption text={formatLimit(dailyLimit)} />}
+          {dailyLimit === null && unconvertedCount === 0 && entryCount > 0 && (
+            <Caption text={t("common.entryCount", { count: entryCount })} />
+          )}
+        </View>
+      </View>
+      {dailyLimit !== null && (
+        <ProgressBar
+          label={t("scan.today.dailyLimit")}
+          progress={dailyLimit.spentRatio}
+          fillColor={FILL_COLORS[dailyLimit.status]}
+          trackColor={DARK_COLORS.surfaceSelected}
+          height={isShortScreen ? 4 : 6}
+        />
+      )}
+    </View>
+  );
+}
+
+function Caption({ text }: { text: string }): ReactElement {
+  return (
+    <OverlayText variant="caption" color="cameraTextSecondary">
+      {text}
+    </OverlayText>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderRadius: RADIUS.card,
+    backgroundColor: DARK_COLORS.cameraOverlay,
+  },
+  compactCard: { gap: SPACE.xs, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "flex-end",
+    justifyContent: "space-between",
+    columnGap: SPACE.md,
+  },
+  total: { maxWidth: "100%" },
+  details: { maxWidth: "100%", alignItems: "flex-end", paddingBottom: 3 },
+});
