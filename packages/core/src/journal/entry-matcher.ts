@@ -1,6 +1,7 @@
 import type { Category } from "../entries/category";
 import type { Entry } from "../entries/entry";
 import { getSourceTotalAmount } from "../entries/entry-totals";
+import { findCurrencyMark, MARK_TEXTS } from "../price-parsing/currency-marks";
 import type { Session } from "../sessions/session";
 import { normalizeSearchText } from "../text/normalize-search-text";
 
@@ -57,25 +58,37 @@ function createTextMatcher(term: string, labels: SearchLabels): EntryMatcher {
     return isMatch;
   }
 
-  const currencyCode = term.toUpperCase();
   return (entry) =>
-    entry.sourceCurrency === currencyCode ||
     containsTerm(entry.note) ||
     containsTerm(labels.categoryLabels[entry.category]) ||
     containsTerm(labels.sessionsById.get(entry.sessionId)?.name);
 }
 
-/** Every word of `query` must match the note, session name, category, currency or an amount. */
+function isMarkOfCurrency(term: string, currencyCode: string): boolean {
+  return findCurrencyMark(term, currencyCode)?.currencyCodes.includes(currencyCode) ?? false;
+}
+
+function createCurrencyMatcher(term: string): EntryMatcher {
+  if (!MARK_TEXTS.has(term)) {
+    return () => false;
+  }
+  return (entry) =>
+    isMarkOfCurrency(term, entry.sourceCurrency) || isMarkOfCurrency(term, entry.homeCurrency);
+}
+
+/** Splits at spaces and between a number and a word ("Rp35.000"), but not inside "1 299". */
+function splitQuery(query: string): string[] {
+  const text = normalizeSearchText(query.slice(0, MAX_SEARCH_QUERY_LENGTH));
+  return text.replace(/(\d)\s(?=\d{3}\b)/g, "$1").match(/\d[\d.,]*|[^\d\s]+/g) ?? [];
+}
+
+/** Every term of `query` must match the note, session name, category, a currency or an amount. */
 export function createEntryMatcher(query: string, labels: SearchLabels): EntryMatcher {
-  const normalizedQuery = normalizeSearchText(query.slice(0, MAX_SEARCH_QUERY_LENGTH)).trim();
-  const isSpaceGroupedNumber = /^\d{1,3}(\s\d{3})+([.,]\d*)?$/.test(normalizedQuery);
-  const terms = isSpaceGroupedNumber
-    ? [normalizedQuery.replace(/\s/g, "")]
-    : normalizedQuery.split(/\s+/);
-  const termMatchers = terms.map((term): EntryMatcher => {
+  const termMatchers = splitQuery(query).map((term): EntryMatcher => {
     const matchesText = createTextMatcher(term, labels);
     const matchesAmount = createAmountMatcher(term);
-    return (entry) => matchesText(entry) || matchesAmount(entry);
+    const matchesCurrency = createCurrencyMatcher(term);
+    return (entry) => matchesText(entry) || matchesAmount(entry) || matchesCurrency(entry);
   });
   return (entry) => termMatchers.every((matchesTerm) => matchesTerm(entry));
 }

@@ -1,0 +1,89 @@
+import { createTestDraft } from "@berapa/test/support/create-test-entry";
+import {
+  createSeededServices,
+  loadEntries,
+  loadTestStores,
+  restartStores,
+  waitForQueuedWrites,
+} from "@berapa/test/support/test-stores";
+import { describe, expect, it } from "vitest";
+import { addEntry } from "../journal/entry-actions";
+import { shareDamagedData } from "./damaged-data";
+
+const PAGE_KEY = "berapa/entries/2027-01/0";
+
+const seedState = {
+  settings: { homeCurrency: "THB" },
+  entries: [
+    { sourceAmount: "1000", daysAgo: 30 },
+    { sourceAmount: "2000", rawText: "Rp 2.000" },
+    { sourceAmount: "3000" },
+  ],
+};
+
+const truncateValue = (value) => value.slice(0, -40);
+const invalidateOneEntry = (value) => value.replace('"2000"', '"two"');
+
+async function launchWithDamage(key, damageValue) {
+  const services = await createSeededServices(seedState);
+  const damagedValue = damageValue(services.storage.values.get(key));
+  services.storage.values.set(key, damagedValue);
+  return { stores: await loadTestStores(services), damagedValue };
+}
+
+describe.each([
+  ["a corrupt month", truncateValue, ["1000"]],
+  ["an invalid entry", invalidateOneEntry, ["3000", "1000"]],
+])("%s", (_name, damageValue, expectedAmounts) => {
+  it("does not stop the other entries from loading", async () => {
+    const { stores } = await launchWithDamage(PAGE_KEY, damageValue);
+    expect((await loadEntries(stores)).map((entry) => entry.sourceAmount)).toEqual(expectedAmounts);
+  });
+
+  it("is reported", async () => {
+    const { stores } = await launchWithDamage(PAGE_KEY, damageValue);
+    expect(stores.storageStatus.getState().hasUnreportedDamage).toBe(true);
+  });
+
+  it("is not reported again after a restart", async () => {
+    const { stores } = await launchWithDamage(PAGE_KEY, damageValue);
+    expect((await restartStores(stores)).storageStatus.getState().hasUnreportedDamage).toBe(false);
+  });
+
+  it("is preserved when an entry is added to its month", async () => {
+    const { stores, damagedValue } = await launchWithDamage(PAGE_KEY, damageValue);
+    await addEntry(stores, createTestDraft());
+    expect(stores.services.storage.values.get(`berapa/quarantine/0/${PAGE_KEY}`)).toBe(
+      damagedValue,
+    );
+  });
+
+  it("is shared without rawText", async () => {
+    const { stores, damagedValue } = await launchWithDamage(PAGE_KEY, damageValue);
+    await shareDamagedData(stores);
+    expect(stores.services.files.sharedFiles[0].text).toContain(
+      damagedValue.replace("Rp 2.000", ""),
+    );
+  });
+});
+
+describe("a corrupt month on a full disk", () => {
+  it("stays under its key until a copy can be written", async () => {
+    const services = await createSeededServices(seedState);
+    services.storage.values.set(PAGE_KEY, "[{");
+    services.storage.setWriteFailure(true);
+    await waitForQueuedWrites(await loadTestStores(services));
+    expect(services.storage.values.get(PAGE_KEY)).toBe("[{");
+  });
+});
+
+describe("corrupt settings", () => {
+  it("do not convert the entries into the default home currency", async () => {
+    const { stores } = await launchWithDamage("berapa/settings", truncateValue);
+    expect((await loadEntries(stores)).map((entry) => entry.homeCurrency)).toEqual([
+      "THB",
+      "THB",
+      "THB",
+    ]);
+  });
+});
