@@ -1,5 +1,6 @@
+import { getMinorUnitCount } from "../currencies/currency-table";
 import { MARK_TEXTS } from "./currency-marks";
-import { isSeparator } from "./join-numbers";
+import { FRACTION_SUFFIX } from "./join-numbers";
 import { MULTIPLIERS, UNSUPPORTED_MULTIPLIERS } from "./multipliers";
 import {
   getContiguousPrefix,
@@ -7,7 +8,7 @@ import {
   hasPriceFormat,
   type PriceExpression,
 } from "./price-expression";
-import { areContiguous, isTokenIn, isUnit, type Token } from "./tokenize-line";
+import { areContiguous, isSeparator, isTokenIn, isUnit, type Token } from "./tokenize-line";
 import { PRICE_WORDS } from "./vocabulary";
 
 /** Characters that a recognizer confuses with digits. */
@@ -20,11 +21,14 @@ function isUnknownWord(token: Token | undefined): boolean {
   return token?.kind === "word" && !isTokenIn(token, PRICE_WORDS);
 }
 
-/** "l5.000", "A4". A formatted price may follow a word whose space was lost: "TOTAL25.000". */
+/** "l5.000", "O,99", "A4". A formatted price may follow a word directly: "TOTAL25.000". */
 function hasLetterPrefix(expression: PriceExpression): boolean {
   const prefix = getContiguousPrefix(expression);
   if (!prefix || expression.tokens[0]?.kind !== "number") {
     return false;
+  }
+  if (isSeparator(prefix)) {
+    return DIGIT_LOOKALIKES.test(expression.before[1]?.text ?? "");
   }
   const isCode = isUnknownWord(prefix) && SPACED_SCRIPT.test(prefix.text);
   const isInsideNumber =
@@ -48,17 +52,26 @@ function hasLetterSuffix(expression: PriceExpression): boolean {
   return suffix.text === "|" || (isUnknownWord(suffix) && SPACED_SCRIPT.test(suffix.text));
 }
 
-/** "Rp 2 M"; "500 K" where K is the currency; a Thai multiplier that starts a longer word. */
+/** "Rp 2 M"; "25,-K"; "500 K" where K is the currency; a Thai multiplier inside a longer word. */
 function hasUncertainMultiplier(expression: PriceExpression): boolean {
   const { tokens, after, multiplier } = expression;
   const lastToken = tokens.at(-1);
   if (multiplier === 1) {
-    return lastToken?.kind === "number" && isTokenIn(after[0], UNSUPPORTED_MULTIPLIERS);
+    const isUnsupported =
+      lastToken?.kind === "number" && isTokenIn(after[0], UNSUPPORTED_MULTIPLIERS);
+    return isUnsupported || MULTIPLIERS.has(after[0]?.text ?? "");
   }
   if (!lastToken || !MULTIPLIERS.has(lastToken.text)) {
     return false;
   }
   return lastToken.mark !== undefined || isUnknownWord(getContiguousSuffix(expression));
+}
+
+/** "Rp 13 Rlbu": a word after an implausibly small amount is probably a misread multiplier. */
+function hasMisreadMultiplier({ tokens, marks, after }: PriceExpression): boolean {
+  const isZeroDecimal = marks[0]?.currencyCodes.every((code) => getMinorUnitCount(code) === 0);
+  const isBelowThousand = /^\d{1,3}([.,]\d{1,2})?$/.test(tokens.at(-1)?.text ?? "");
+  return isZeroDecimal === true && isBelowThousand && isUnknownWord(after[0]);
 }
 
 /** "2 bin 500", "770 руб 59", "2 THB 120": the second number may be part of the amount. */
@@ -70,7 +83,7 @@ function hasTrailingNumber({ after, numberText, multiplier }: PriceExpression): 
   if (!next || !/^\d+$/.test(next.text) || isUnit(afterNext) || afterNext?.mark) {
     return false;
   }
-  const hasFraction = /[.,]\d{1,2}$/.test(numberText);
+  const hasFraction = FRACTION_SUFFIX.test(numberText);
   return multiplier > 1 || (!hasFraction && (next.text.length === 2 || /^\d+$/.test(numberText)));
 }
 
@@ -102,6 +115,7 @@ const AMBIGUITY_RULES = [
   hasLetterPrefix,
   hasLetterSuffix,
   hasUncertainMultiplier,
+  hasMisreadMultiplier,
   hasTrailingNumber,
   hasTrailingSeparator,
   isProbableCount,

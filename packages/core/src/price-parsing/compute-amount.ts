@@ -25,13 +25,22 @@ function appendDigits(integer: string, digits: string, minorUnitCount: number): 
   return digits === "00" && integer.length > THOUSANDS_DIGIT_COUNT ? integer : null;
 }
 
+/** True when a mark shows that "15 500" is one number, not a quantity followed by a price. */
+function allowsSpaceGroups(
+  { tokens, marks, multiplier }: PriceExpression,
+  minorUnitCount: number,
+): boolean {
+  const hasPrefixMark = tokens[0]?.mark !== undefined;
+  return hasPrefixMark || (marks.length > 0 && multiplier === 1 && minorUnitCount === 0);
+}
+
 function parseDigits(expression: PriceExpression, currencyCode: string): string | null {
-  const { smallDigits, minorUnitDigits } = expression;
-  const appendedDigits = smallDigits + (minorUnitDigits && minorUnitDigits.padStart(2, "0"));
+  const minorUnitCount = getMinorUnitCount(currencyCode);
+  const appendedDigits = expression.smallDigits + expression.minorUnitDigits;
   const decimalText = parseSeparators(expression.numberText, {
     currencyCode,
     hasMultiplier: expression.multiplier > 1,
-    hasPrefixMark: expression.tokens[0]?.mark !== undefined,
+    allowsSpaceGroups: allowsSpaceGroups(expression, minorUnitCount),
     isWholeAmount: expression.hasWholeEnding || appendedDigits !== "",
     isUnitPrice: isUnitPrice(expression),
   });
@@ -40,7 +49,7 @@ function parseDigits(expression: PriceExpression, currencyCode: string): string 
   }
   return expression.multiplier > 1
     ? null
-    : appendDigits(decimalText, appendedDigits, getMinorUnitCount(currencyCode));
+    : appendDigits(decimalText, appendedDigits, minorUnitCount);
 }
 
 /** The amount in major units; null when the format is not valid for `currencyCode`. */

@@ -19,9 +19,10 @@ export type CurrencyMark = {
 const ADDITIONAL_MARKS: Record<string, string> = {
   IDR: "rupiah perak",
   THB: "บาท บ baht bath bht B",
-  TRY: "TL lira lirası liraya liradan liralık",
+  TRY: "TL T.L lira lirası liraya liradan liralık",
   AED: "Dhs dirham",
   AUD: "AU$",
+  BRL: "R reais",
   CAD: "C$",
   CHF: "SFr",
   CNY: "RMB yuan 元",
@@ -59,12 +60,12 @@ const DOLLAR_MINOR_UNIT_MARKS = "¢ cent cents";
 
 const FRAME_SCOPE_WORDS = parseWordList(`
   Rp rupiah บาท baht TL IDR THB USD EUR GBP JPY CNY CHF AUD NZD SGD HKD TWD KRW MYR VND INR AED
-  PLN CZK HUF MXN BRL
+  CAD PLN CZK HUF MXN BRL lira lirası euro euros avro dollar dollars dolar
 `);
 
 const ADJACENT_SCOPE_WORDS = parseWordList(`
-  lira lirası liraya liradan liralık kuruş krş satang euro euros avro dollar dollars dolar ¢ cent
-  cents pence yen yuan RMB ringgit RM Rs rupees kr zł Kč lei
+  T.L liraya liradan liralık kuruş krş satang ¢ cent cents pence yen yuan RMB ringgit RM Rs rupees
+  kr zł Kč lei
 `);
 
 const SOURCE_SCOPE_WORDS = parseWordList(`
@@ -89,7 +90,12 @@ function getMajorUnitTexts(currencyCode: string): string[] {
   const symbols = getCurrencySymbols(currencyCode);
   const dollarMarks = symbols.includes("$") ? DOLLAR_MARKS : "";
   const wordList = `${currencyCode} ${ADDITIONAL_MARKS[currencyCode] ?? ""} ${dollarMarks}`;
-  return [...symbols.map(normalizePriceText), ...parseWordList(wordList)];
+  const texts = [...symbols.map(normalizePriceText), ...parseWordList(wordList)];
+  // "US $" is a mark too, but the "S $" of "Size S $12" is not.
+  const spacedTexts = texts
+    .filter((text) => /^[a-z]{2}\$$/.test(text))
+    .map((text) => `${text.slice(0, -1)} $`);
+  return [...texts, ...spacedTexts];
 }
 
 function getMinorUnitTexts(currencyCode: string): string[] {

@@ -1,50 +1,48 @@
-import { isUnit, type Token } from "./tokenize-line";
+import { MULTIPLIERS } from "./multipliers";
+import { isSeparator, isUnit, type Token } from "./tokenize-line";
 
 type Continuation = { text: string; tokenCount: number };
 
-const SHORT_INTEGER = /^\d{1,3}$/;
-const THREE_DIGIT_START = /^\d{3}(?!\d)/;
-const TWO_DIGITS = /^\d{2}$/;
-const FRACTION_END = /[.,]\d{1,2}$/;
+export const FRACTION_SUFFIX = /[.,]\d{1,2}$/;
 
-export function isSeparator(token: Token | undefined): token is Token & { text: "." | "," } {
-  return token?.text === "." || token?.text === ",";
+/** The text to append to the number `left` when the number `right` may continue it. */
+function getContinuationText(left: string, separator: string, right: string): string | null {
+  // "118 ,99", "118, 99" and "15. 500" have a stray space; "100, 200" and "1. 500" may be lists.
+  const isDottedGroup = separator === "." && left.length > 1;
+  if (/^[.,]/.test(right) || isDottedGroup || (separator && /^(0|\d\d$)/.test(right))) {
+    return separator + right;
+  }
+  const mayBeFraction = /^\d{1,2}$/.test(right);
+  const mayBeGroup =
+    /^\d{3}(?!\d)/.test(right) &&
+    (/^\d{1,3}$/.test(left) || separator !== "" || right.startsWith("0"));
+  return mayBeFraction || mayBeGroup ? `${separator} ${right}` : null;
 }
 
-/** The text to append to the number `left` when `right` continues it, after an optional separator. */
-function getContinuationText(left: string, separator: string, right: string): string | null {
-  if (FRACTION_END.test(left)) {
-    return null;
+/** "Rp 500 250 ml", "Paket 2 25K": the suffix of the second number shows that it stands alone. */
+function areSeparateNumbers(
+  prefix: Token | undefined,
+  left: Token,
+  suffix: Token | undefined,
+): boolean {
+  if (MULTIPLIERS.has(suffix?.text ?? "")) {
+    return left.text.length === 1 && prefix?.kind === "word" && !prefix.mark;
   }
-  if (/^[.,]/.test(right)) {
-    return separator + right;
-  }
-  // "15. 000" is one number, but "100, 200" may be a list: the space remains and invalidates it.
-  if (separator && (TWO_DIGITS.test(right) || right.startsWith("0"))) {
-    return separator + right;
-  }
-  const isGroup =
-    THREE_DIGIT_START.test(right) &&
-    (SHORT_INTEGER.test(left) || separator !== "" || right.startsWith("0"));
-  return isGroup || TWO_DIGITS.test(right) || (separator && right.length === 1)
-    ? `${separator} ${right}`
-    : null;
+  return isUnit(suffix) && (prefix?.mark !== undefined || /\D/.test(left.text));
 }
 
 function findContinuation(tokens: Token[], index: number): Continuation | null {
   const [left, next] = [tokens[index], tokens[index + 1]];
-  const separator = isSeparator(next) ? next.text : "";
+  const separator = next && isSeparator(next) ? next.text : "";
   const tokenCount = separator ? 2 : 1;
   const right = tokens[index + tokenCount];
-  if (left?.kind !== "number" || right?.kind !== "number") {
+  if (left?.kind !== "number" || right?.kind !== "number" || FRACTION_SUFFIX.test(left.text)) {
     return null;
   }
-  // Several spaces separate columns.
-  if (!separator && right.startIndex - left.endIndex > 1) {
-    return null;
-  }
-  const isLeftComplete = tokens[index - 1]?.mark !== undefined || /\D/.test(left.text);
-  if (isLeftComplete && isUnit(tokens[index + tokenCount + 1]) && !right.text.startsWith("0")) {
+  const isColumnGap = !separator && right.startIndex - left.endIndex > 1;
+  const isSeparate =
+    isColumnGap || areSeparateNumbers(tokens[index - 1], left, tokens[index + tokenCount + 1]);
+  if (isSeparate && !/^0\d/.test(right.text)) {
     return null;
   }
   const text = getContinuationText(left.text, separator, right.text);

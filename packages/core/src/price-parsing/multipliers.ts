@@ -19,7 +19,7 @@ export const UNSUPPORTED_MULTIPLIERS: ReadonlySet<string> = new Set(
   parseWordList(`
     m b t bn mn mln mil mio mrd hundred thousand million millions billion trillion
     ratus puluh belas setengah miliaran milyaran triliun trilyun
-    yüz buçuk bine binden binlik milyona milyonluk trilyon ร้อย สิบ
+    yüz buçuk bine binden binlik milyona milyonluk trilyon ร้อย สิบ ล ลบ
     lakh lakhs lac crore cr tr triệu nghìn ngàn tỷ tys tis ezer тыс млн млрд 千 万 萬 億 亿 천 만 억
   `),
 );

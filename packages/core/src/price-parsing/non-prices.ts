@@ -1,4 +1,5 @@
 import { getMinorUnitCount } from "../currencies/currency-table";
+import { FRACTION_SUFFIX } from "./join-numbers";
 import {
   getContiguousPrefix,
   getContiguousSuffix,
@@ -68,19 +69,29 @@ function isQuantity(expression: PriceExpression): boolean {
   );
 }
 
-/** A dash after a name, as in "Es teh - 5.000", is punctuation. */
-function isNegative(expression: PriceExpression): boolean {
-  const [dash, beforeDash] = expression.before;
+/** A dash after a name, as in "Es teh - 5.000", is punctuation. Receipts add an asterisk. */
+function hasLeadingMinus(expression: PriceExpression): boolean {
+  const [dash, beforeDash] = expression.before.filter((token) => token.text !== "*");
   if (dash?.text !== "-") {
-    const hasTrailingDash =
-      getContiguousSuffix(expression)?.text === "-" && expression.after[1]?.kind !== "number";
-    return hasTrailingDash && /[.,]\d\d$/.test(expression.tokens.at(-1)?.text ?? "");
+    return false;
   }
   if (!beforeDash || beforeDash.mark || /^[(:=]$/.test(beforeDash.text)) {
     return true;
   }
   const isHyphen = areContiguous(beforeDash, dash) && beforeDash.text !== ".";
   return getContiguousPrefix(expression) !== undefined && !isHyphen;
+}
+
+/** Receipts print a discount as "10,00-" or "(5.000)". */
+function hasAccountingMinus(expression: PriceExpression): boolean {
+  const { tokens, after } = expression;
+  const suffix = getContiguousSuffix(expression)?.text;
+  if (suffix === "-") {
+    return after[1]?.kind !== "number" && FRACTION_SUFFIX.test(tokens.at(-1)?.text ?? "");
+  }
+  return (
+    suffix === ")" && getContiguousPrefix(expression)?.text === "(" && !hasPriceAffix(expression)
+  );
 }
 
 function isDateOrTime(expression: PriceExpression): boolean {
@@ -148,6 +159,6 @@ export function classifyNonPrices(
       lastIdentifier = expression;
       return "identifier";
     }
-    return isNegative(expression) ? "negative" : null;
+    return hasLeadingMinus(expression) || hasAccountingMinus(expression) ? "negative" : null;
   });
 }

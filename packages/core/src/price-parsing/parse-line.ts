@@ -45,7 +45,15 @@ function findStandaloneMarkTokens(tokens: Token[], expressions: PriceExpression[
     const isPartOfWord =
       (previous?.kind === "word" && areContiguous(previous, token)) ||
       (next?.kind === "word" && areContiguous(token, next));
-    return token.mark?.scope === "frame" && !consumedTokens.has(token) && !isPartOfWord;
+    // A line that holds nothing else, such as "TRY", is not a sentence.
+    const isOnlyWord =
+      tokens.length === 1 &&
+      token.kind === "word" &&
+      token.mark?.scope === "adjacent" &&
+      !token.mark.isMinorUnit;
+    return (
+      (token.mark?.scope === "frame" || isOnlyWord) && !consumedTokens.has(token) && !isPartOfWord
+    );
   });
 }
 

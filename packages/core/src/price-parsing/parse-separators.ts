@@ -9,7 +9,8 @@ const LAKH_CURRENCY_CODES = ["BDT", "BTN", "INR", "LKR", "NPR", "PKR"];
 export type NumberContext = {
   currencyCode: string;
   hasMultiplier: boolean;
-  hasPrefixMark: boolean;
+  /** Accepts a space as a group mark even if no style of the currency has it. */
+  allowsSpaceGroups: boolean;
   /** An ending or separate minor units show that the number has no fraction of its own. */
   isWholeAmount: boolean;
   isUnitPrice: boolean;
@@ -31,7 +32,7 @@ function parseGroups(groups: string[], groupMark: string, context: NumberContext
   const mayBeTwoNumbers =
     groupMark === " " &&
     !isGroupMark(" ", context.currencyCode) &&
-    !context.hasPrefixMark &&
+    !context.allowsSpaceGroups &&
     !groups[1]?.startsWith("0");
   return !mayBeTwoNumbers && isValidGrouping(groups, context.currencyCode) ? groups.join("") : null;
 }

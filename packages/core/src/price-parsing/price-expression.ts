@@ -7,7 +7,7 @@ export type PriceExpression = {
   numberText: string;
   /** The "90" of 49⁹⁰; empty when absent. */
   smallDigits: string;
-  /** The "99" of "35€ 99" or the "2" of "20 lira 2 kuruş"; empty when absent. */
+  /** The "99" of "35€ 99" or the "02" of "20 lira 2 kuruş"; empty when absent. */
   minorUnitDigits: string;
   multiplier: number;
   hasWholeEnding: boolean;

@@ -1,8 +1,8 @@
-import { isSeparator } from "./join-numbers";
+import { FRACTION_SUFFIX } from "./join-numbers";
 import { MULTIPLIERS } from "./multipliers";
 import { parseWordList, SUPERSCRIPT_DIGITS } from "./normalize-price-text";
 import type { PriceExpression } from "./price-expression";
-import { areContiguous, isUnit, type Token } from "./tokenize-line";
+import { areContiguous, isSeparator, isUnit, type Token } from "./tokenize-line";
 
 /** Rules inspect at most this many tokens on each side, which keeps parsing linear. */
 const CONTEXT_TOKEN_COUNT = 3;
@@ -19,13 +19,23 @@ function peekToken(cursor: Cursor, offset = 0): Token | undefined {
   return cursor.tokens[cursor.index + offset];
 }
 
-/** The index of the mark in "Rp 5", "Rp. 5" or "Rp.: 5"; otherwise `numberIndex`. */
-function findStartIndex({ tokens, index: minIndex }: Cursor, numberIndex: number): number {
-  let index = numberIndex - 1;
-  while (index > numberIndex - CONTEXT_TOKEN_COUNT && /^[.,:*]$/.test(tokens[index]?.text ?? "")) {
-    index -= 1;
+/** The index of the first mark in "Rp 5", "Rp.: 5" or "CAD $5"; otherwise `numberIndex`. */
+function findStartIndex(cursor: Cursor, numberIndex: number): number {
+  const isPrefixMark = (index: number): boolean =>
+    index >= cursor.index && cursor.tokens[index]?.mark?.isMinorUnit === false;
+  let markIndex = numberIndex - 1;
+  while (
+    markIndex > numberIndex - CONTEXT_TOKEN_COUNT &&
+    /^[.,:*]$/.test(cursor.tokens[markIndex]?.text ?? "")
+  ) {
+    markIndex -= 1;
   }
-  return index >= minIndex && tokens[index]?.mark?.isMinorUnit === false ? index : numberIndex;
+  if (!isPrefixMark(markIndex)) {
+    return numberIndex;
+  }
+  return isPrefixMark(markIndex - 1) && cursor.tokens[markIndex]?.text === "$"
+    ? markIndex - 1
+    : markIndex;
 }
 
 function readSmallDigits(cursor: Cursor): string {
@@ -92,7 +102,7 @@ function readMinorUnitDigits(cursor: Cursor): string {
   }
   if (suffix?.mark?.isMinorUnit && !majorMark?.mark?.isMinorUnit) {
     cursor.index += 2;
-    return digits.text;
+    return digits.text.padStart(2, "0");
   }
   const isSignDecimalMark =
     majorMark?.kind === "symbol" &&
@@ -112,7 +122,7 @@ function readExpression(cursor: Cursor, numberIndex: number, numberText: string)
   const multiplier = readMultiplier(cursor);
   const hasWholeEnding = readWholeEnding(cursor);
   skipSuffixMark(cursor, startIndex < numberIndex);
-  const minorUnitDigits = readMinorUnitDigits(cursor);
+  const minorUnitDigits = FRACTION_SUFFIX.test(numberText) ? "" : readMinorUnitDigits(cursor);
 
   const tokens = cursor.tokens.slice(startIndex, cursor.index);
   return {

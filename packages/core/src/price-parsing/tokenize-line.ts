@@ -105,6 +105,10 @@ export function areContiguous(left: Token | undefined, right: Token | undefined)
   return left !== undefined && left.endIndex === right?.startIndex;
 }
 
+export function isSeparator(token: Token | undefined): boolean {
+  return token?.text === "." || token?.text === ",";
+}
+
 export function isTokenIn(token: Token | undefined, words: ReadonlySet<string>): boolean {
   return token !== undefined && words.has(token.text);
 }

@@ -7,7 +7,7 @@ function createWordSet(wordList: string): ReadonlySet<string> {
 /** After a number: weight, volume, length, duration, time of day and technical units. */
 export const MEASUREMENT_UNITS = createWordSet(`
   kg kgs kilo kilogram g gr grm gram grams mg ons oz lb lbs fl ml cl dl l lt ltr liter litre cc
-  mm cm m km meter metre ft inch inci " ° kcal kkal cal kalori kj w watt kw kwh v volt mah hz
+  mm cm m km meter metre ft inch inci " ° ★ kcal kkal cal kalori kj w watt kw kwh v volt mah hz
   mb gb tb mp am pm h hr hrs hour hours min mins minutes day days month months year years
   wib wita wit jam menit mnt hari minggu bulan tahun thn saat dk dakika gün ay yıl persen percent
   กก กิโล กรัม ก มล ลิตร ซีซี ออนซ์ ซม เมตร นิ้ว น นาที ชม ชั่วโมง โมง วัน เดือน ปี
@@ -19,7 +19,7 @@ export const COUNT_UNITS = createWordSet(`
   x pc pcs piece pieces pack packs pk ct item items pax person people box cup cups bottle bottles
   can cans slice slices set pair sheets points pts
   btl botol bks bungkus buah biji butir porsi potong tusuk lembar orang gelas kaleng dus sachet
-  ekor pak poin adet ad tane paket kişi kişilik şişe dilim porsiyon taksit puan li lu
+  org ekor pak poin adet ad tane paket kişi kişilik şişe dilim porsiyon taksit puan li lu
   ชิ้น อัน ขวด กล่อง แก้ว จาน ถุง ห่อ ซอง ลูก ไม้ ตัว คน ท่าน แพ็ค ฟอง คู่ stk st szt ks шт 個 本 枚
 `);
 
@@ -31,7 +31,7 @@ export const IDENTIFIER_LABELS = createWordSet(`
   pos reg code sku plu art ean lot batch qty size level page exp date since est year
   nomor telp tlp telepon hp wa meja kamar antrian nota struk kode kasir isi ukuran rt rw blok
   lantai tgl tanggal sejak tahun masa fiş sıra kod kodu barkod telefon beden numara tarih
-  โทร เบอร์ โต๊ะ เลขที่ คิว ห้อง รหัส วันที่ สาขา ซอย ชั้น
+  โทร เบอร์ โต๊ะ เลขที่ คิวที่ ห้อง รหัส วันที่ สาขา พ.ศ
   jan feb mar apr may jun jul aug sep sept oct nov dec january february march april june july
   august september october november december januari februari maret mei juni juli agustus oktober
   desember ocak şubat mart nisan mayıs haziran temmuz ağustos eylül ekim kasım aralık
@@ -43,7 +43,7 @@ export const TIME_LABELS = createWordSet(`
 
 /** Between two numbers: ranges, alternatives and multi-buy offers. */
 export const CONNECTORS = createWordSet(
-  "- ~ / to or for s/d sd sampai hingga atau ile ila veya ถึง หรือ",
+  "- ~ / + to or for s/d sd sampai hingga atau ile ila veya ถึง หรือ",
 );
 
 /** After a price: it applies per unit. */

@@ -1,3 +1,4 @@
+import { MAX_AMOUNT } from "../money/money";
 import { computeAmount } from "../price-parsing/compute-amount";
 import type { CurrencyMark } from "../price-parsing/currency-marks";
 import { normalizePriceText, SUPERSCRIPT_DIGITS } from "../price-parsing/normalize-price-text";
@@ -9,8 +10,6 @@ import type { TextCharacter, TextLine } from "../recognition/text-recognizer";
 import { getBoundingBox, isCenterInside } from "./box-geometry";
 import type { PriceCandidate } from "./price-candidate";
 import type { PriceReading } from "./price-reading";
-
-const MAX_AMOUNT = 1e12;
 
 function getParserText(line: TextLine): string {
   return line.text.replace(/\d/g, (digit, index: number) =>
@@ -78,7 +77,7 @@ export function findCandidates(
       if (!isAnyInside(digits, framingBox)) {
         return [];
       }
-      // A standalone code narrows a shared mark: "USD $12" is USD under any source currency.
+      // A standalone mark narrows a shared one: "$12" under "Prices in USD" is never AUD.
       const currencyCode =
         expression.marks.length === 0
           ? frameCurrency

@@ -1,3 +1,4 @@
+import { FRACTION_SUFFIX } from "../price-parsing/join-numbers";
 import { hasPriceFormat } from "../price-parsing/price-expression";
 import { isSecondaryPrice } from "../price-parsing/secondary-prices";
 import { isTokenIn } from "../price-parsing/tokenize-line";
@@ -8,8 +9,9 @@ import type { PriceCandidate } from "./price-candidate";
 
 /** Digits are clearly taller from this ratio. */
 const CLEAR_HEIGHT_RATIO = 1.25;
-/** A candidate is clearly more central from this difference, in halves of the framing box. */
-const CLEAR_CENTER_DISTANCE = 0.4;
+/** Clearly less central: offset ≥ the other offset × ratio + margin, in halves of the framing box. */
+const CLEAR_OFFSET_RATIO = 2;
+const CLEAR_OFFSET_MARGIN = 0.35;
 /** Height weights. Both are below 1 / CLEAR_HEIGHT_RATIO, so a regular price of equal size wins. */
 const SECONDARY_PRICE_WEIGHT = 0.7;
 const STRUCK_THROUGH_WEIGHT = 0.5;
@@ -38,7 +40,6 @@ function isClearlyTaller(candidate: PriceCandidate, other: PriceCandidate): bool
   return getDigitHeight(candidate) >= getDigitHeight(other) * CLEAR_HEIGHT_RATIO;
 }
 
-/** Manhattan distance, so that the row still decides within a column of prices at the edge. */
 function getCenterDistance({ box }: PriceCandidate, framingBox: Rectangle): number {
   const offset = getCenterOffset(box, framingBox);
   return offset.x + offset.y;
@@ -50,9 +51,12 @@ function isClearlyMoreCentral(
   other: PriceCandidate,
   framingBox: Rectangle,
 ): boolean {
-  const difference =
-    getCenterDistance(other, framingBox) - getCenterDistance(candidate, framingBox);
-  return candidate.line !== other.line && difference >= CLEAR_CENTER_DISTANCE;
+  const offset = getCenterOffset(candidate.box, framingBox);
+  const otherOffset = getCenterOffset(other.box, framingBox);
+  // Compare along the axis that separates the two: prices in one column differ only by row.
+  const axis = Math.abs(otherOffset.x - offset.x) > Math.abs(otherOffset.y - offset.y) ? "x" : "y";
+  const minOtherOffset = offset[axis] * CLEAR_OFFSET_RATIO + CLEAR_OFFSET_MARGIN;
+  return candidate.line !== other.line && otherOffset[axis] >= minOtherOffset;
 }
 
 /** Two numbers without an amount count as equal: either one rejects with its own reason. */
@@ -68,7 +72,7 @@ function haveEqualValue(
 
 /** The integer part as printed, without the multiplier. */
 function getMagnitude({ expression }: PriceCandidate): number {
-  return Number(expression.numberText.replace(/[.,]\d{1,2}$/, "").replace(/\D/g, ""));
+  return Number(expression.numberText.replace(FRACTION_SUFFIX, "").replace(/\D/g, ""));
 }
 
 /** True for a plain number, such as a quantity or an article number, beside a formatted `price`. */
