@@ -1,9 +1,13 @@
+import dayjs from "dayjs";
 import { z } from "zod";
 import { isCurrentCurrency } from "../currencies/currency-table";
 import { type RateSet, rateSetSchema } from "./rate-set";
 
 // Published SYP rates appear to be on the scale before the redenomination.
 const OMITTED_CURRENCY_CODES = ["SYP"];
+
+// A cached date in the future would make every later response look older than the cache.
+const MAX_FUTURE_DAY_COUNT = 2;
 
 // Values are validated after filtering, so a bad rate of an unused asset invalidates nothing.
 const rawRatesSchema = z.record(z.string(), z.unknown());
@@ -16,6 +20,11 @@ const rateResponseSchema = z.union([
 ]);
 
 const usableRateSetSchema = rateSetSchema
+  .refine(
+    ({ date, fetchedAt }) =>
+      dayjs(`${date}T00:00:00Z`).diff(fetchedAt, "day", true) <= MAX_FUTURE_DAY_COUNT,
+    `date must be at most ${MAX_FUTURE_DAY_COUNT} days after fetchedAt`,
+  )
   .refine(({ rates }) => (rates.EUR ?? 1) === 1, "rates.EUR must be 1 when present")
   .refine(
     ({ rates }) => Object.keys(rates).some((currencyCode) => currencyCode !== "EUR"),
