@@ -1,3 +1,4 @@
+import { MAX_AMOUNT } from "@berapa/core/money/money";
 import type { ReactElement } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useFormatters } from "../i18n/use-formatters";
@@ -9,8 +10,6 @@ import { useIsShortScreen } from "../theme/use-is-short-screen";
 import { applyKeypadKey, type KeypadKey } from "./amount-input";
 import { FigureText } from "./figure-text";
 import { Keypad } from "./keypad";
-
-const DEFAULT_MAX_AMOUNT = "1000000000000";
 
 export type AmountEditorProps = {
   /** See `createAmountInput` and `parseAmountInput`. */
@@ -29,7 +28,7 @@ export function AmountEditor({
   inputText,
   unit,
   fractionDigitCount,
-  maxAmount = DEFAULT_MAX_AMOUNT,
+  maxAmount = String(MAX_AMOUNT),
   caption,
   errorMessage,
   onChangeText,

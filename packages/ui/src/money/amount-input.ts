@@ -57,8 +57,11 @@ export function createAmountInput(amount: string | null): string {
 
 /** Rounds `inputText` only when it has more than `fractionDigitCount` fraction digits. */
 export function limitFractionDigits(inputText: string, fractionDigitCount: number): string {
-  const hasExcessDigits = countFractionDigits(inputText) > fractionDigitCount;
-  return hasExcessDigits ? new Decimal(inputText).toFixed(fractionDigitCount) : inputText;
+  const hasExcessFraction =
+    fractionDigitCount === 0
+      ? inputText.includes(".")
+      : countFractionDigits(inputText) > fractionDigitCount;
+  return hasExcessFraction ? new Decimal(inputText).toFixed(fractionDigitCount) : inputText;
 }
 
 function countFractionDigits(inputText: string): number {

@@ -24,7 +24,7 @@ const FIGURE_SIZES = {
 } as const;
 
 /** Extra width of the text box, so that pixel rounding never wraps the last character. */
-const WRAP_TOLERANCE = 12;
+const WRAP_TOLERANCE = 20;
 const CARET_WIDTH = 3;
 
 export type FigureAppearance = {
@@ -73,6 +73,7 @@ export function FigureText({
 
   const figureStyle = {
     width: baseWidth * scale + WRAP_TOLERANCE,
+    height: Math.ceil(lineHeight * scale),
     color: colors[color],
     fontFamily: FONT_FAMILIES.latin[figureWeight],
     fontSize: figureSize * scale,

@@ -20,6 +20,8 @@ const ANIMATION_CONFIG = {
 export type SheetPanelContent = {
   title: string;
   subtitle?: string;
+  /** Spoken by screen readers on opening and on change. Defaults to `title`. */
+  announcement?: string;
   /** Keeps `title` for screen readers only, for content that has its own header. */
   isTitleHidden?: boolean;
   headerTrailing?: ReactNode;
@@ -36,6 +38,7 @@ type SheetPanelProps = SheetPanelContent & { isSwipeEnabled: boolean; onRequestC
 export function SheetPanel({
   title,
   subtitle,
+  announcement = title,
   isTitleHidden = false,
   headerTrailing,
   hasCloseButton = false,
@@ -49,7 +52,7 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const isOpen = useIsOverlayOpen();
   const sheetRef = useRef<BottomSheet>(null);
-  useAnnouncement(title);
+  useAnnouncement(announcement);
 
   // The library's dynamic sizing measures only the scroll view, which excludes the footer.
   const [contentHeight, setContentHeight] = useState(0);
@@ -107,7 +110,10 @@ export function SheetPanel({
               {children}
             </View>
           ) : (
-            <SheetScrollView contentStyle={styles.content} onContentHeightChange={setContentHeight}>
+            <SheetScrollView
+              contentStyle={[styles.content, styles.scrollContent]}
+              onContentHeightChange={setContentHeight}
+            >
               {header}
               {children}
             </SheetScrollView>
@@ -153,5 +159,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   fill: { flex: 1 },
   content: { gap: SPACE.cardGap, paddingTop: SPACE.xs, paddingHorizontal: SPACE.screenMargin },
-  footer: { gap: SPACE.sm, paddingTop: SPACE.cardGap, paddingHorizontal: SPACE.screenMargin },
+  scrollContent: { paddingBottom: SPACE.xxs },
+  footer: { gap: SPACE.sm, paddingTop: SPACE.md, paddingHorizontal: SPACE.screenMargin },
 }));

@@ -1,0 +1,101 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { BackHandler, Platform, Text } from "react-native";
+import { renderComponent } from "../../test/render-component";
+import { ProgressDialog } from "../states/progress-dialog";
+import { Sheet } from "./sheet";
+
+jest.useFakeTimers();
+
+function createSheet(overrides) {
+  return (
+    <Sheet isOpen title="Edit entry" onClose={jest.fn()} {...overrides}>
+      <Text>Sheet content</Text>
+    </Sheet>
+  );
+}
+
+it("hides the screen behind it from screen readers", () => {
+  renderComponent(
+    <>
+      <Text>Screen content</Text>
+      {createSheet()}
+    </>,
+  );
+  expect(screen.queryByText("Screen content")).toBeNull();
+});
+
+it.each([
+  [249, 1],
+  [250, 0],
+])("%i ms after closing, has its content mounted %i times", (elapsedMs, expectedCount) => {
+  renderComponent(createSheet());
+  screen.rerender(createSheet({ isOpen: false }));
+  act(() => jest.advanceTimersByTime(elapsedMs));
+  expect(screen.queryAllByText("Sheet content", { includeHiddenElements: true })).toHaveLength(
+    expectedCount,
+  );
+});
+
+describe("Android's back button", () => {
+  let listeners = [];
+
+  beforeEach(() => {
+    jest.replaceProperty(Platform, "OS", "android");
+    jest.spyOn(BackHandler, "addEventListener").mockImplementation((_eventName, listener) => {
+      listeners = [listener, ...listeners];
+      return {
+        remove() {
+          listeners = listeners.filter((other) => other !== listener);
+        },
+      };
+    });
+  });
+
+  /** Returns whether a listener consumed the event. */
+  function pressBackButton() {
+    let isConsumed = false;
+    act(() => {
+      isConsumed = listeners.some((listener) => listener());
+    });
+    return isConsumed;
+  }
+
+  it("closes an open sheet", () => {
+    const onClose = jest.fn();
+    renderComponent(createSheet({ onClose }));
+    pressBackButton();
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it("reaches the navigator when the sheet is closed", () => {
+    renderComponent(createSheet({ isOpen: false }));
+    expect(pressBackButton()).toBe(false);
+  });
+
+  it("asks for confirmation once the sheet has unsaved input", () => {
+    renderComponent(createSheet());
+    screen.rerender(createSheet({ hasUnsavedInput: true }));
+    pressBackButton();
+    expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
+  });
+
+  it("closes a sheet with unsaved input after the confirmation", () => {
+    const onClose = jest.fn();
+    renderComponent(createSheet({ hasUnsavedInput: true, onClose }));
+    pressBackButton();
+    fireEvent.press(screen.getByRole("button", { name: "Discard changes" }));
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it("closes a dialog before the sheet under it", () => {
+    renderComponent(createSheet({ hasUnsavedInput: true }));
+    pressBackButton();
+    pressBackButton();
+    expect(screen.getByRole("heading")).toHaveTextContent("Edit entry");
+  });
+
+  it("is consumed by a ProgressDialog", () => {
+    renderComponent(<ProgressDialog isOpen title="Restoring" />);
+    expect(pressBackButton()).toBe(true);
+  });
+});
