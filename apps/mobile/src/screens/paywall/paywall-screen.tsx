@@ -80,8 +80,8 @@ function SubscriptionOffer(): ReactElement {
         <SubscriptionTerms
           isRestoring={billing.pendingRequest === "restore"}
           onRestore={billing.requestRestore}
-          onOpenTerms={() => router.push("/terms")}
-          onOpenPrivacy={() => router.push("/privacy")}
+          onOpenTerms={() => router.navigate("/terms")}
+          onOpenPrivacy={() => router.navigate("/privacy")}
         />
       }
       onClose={router.back}

@@ -52,6 +52,5 @@ export const legal = {
     subtitle: "The work that Berapa is built with",
     assets: "Models, fonts and data",
     packages: "Software",
-    noLicenseText: "Published under the {{license}} licence. The package includes no licence file.",
   },
 } as const;

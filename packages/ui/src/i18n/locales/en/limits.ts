@@ -37,11 +37,11 @@ export const limits = {
   progress: "{{spentAmount}} of {{limitAmount}}",
   approximateAmount: "About {{amount}}",
   noLimit: "No limit",
-  set: "Set",
   empty: {
     title: "Know what is left to spend",
     message: "With a daily limit, each price shows what it would leave of today’s budget.",
     action: "Set a daily limit",
   },
   removed: "Limit removed",
+  inactive: "{{amount}} · off without Pro",
 } as const;

@@ -1,1 +1,70 @@
-export const rates = {} as const;
+export const rates = {
+  title: "Exchange rates",
+  subtitle: "Kept on this phone, so they work offline",
+  date: "From {{date}}",
+  market: {
+    title: "Market rate",
+    fresh: "Up to date",
+    sameCurrency: "Prices are in your home currency",
+    missingPair: "No rate from {{sourceCurrency}} to {{homeCurrency}}",
+  },
+  refresh: "Refresh rates",
+  outcomes: {
+    updated: {
+      title: "Rates updated",
+      message: "Saved entries keep the rates they were added with.",
+    },
+    alreadyNewest: {
+      title: "You have the newest rates",
+      message: "Nothing newer has been published.",
+    },
+    bundledOnly: {
+      title: "New rates arrive with app updates",
+      message: "Until then, you can add your own rate below.",
+    },
+    offline: {
+      title: "You are offline",
+      message: "Nothing was changed. Connect, then try again.",
+    },
+    failed: {
+      title: "Couldn’t refresh the rates",
+      message: "Nothing was changed. Try again later.",
+    },
+  },
+  realCost: {
+    title: "What you really pay",
+    footnote: "Both apply to new entries only. The card fee is added only at the market rate.",
+  },
+  custom: {
+    title: "Your own rate",
+    add: "Add your own rate",
+    addSubtitle: "For cash from an ATM or a money changer",
+    paid: "I paid",
+    received: "and got",
+    paidCurrency: "Currency you paid",
+    receivedCurrency: "Currency you got",
+    next: "Next",
+    saveAnyway: "Save anyway",
+    yourRate: "Your rate",
+    better: "{{percent}} better than the market",
+    worse: "{{percent}} worse than the market",
+    equal: "The same as the market",
+    implausible: "Far from the market rate. Check both amounts.",
+    noMarketRate: "No market rate to compare with",
+    hint: "Include any fee in what you paid.",
+    replaces: "Replaces your {{currencyCode}} rate",
+    errors: {
+      sameCurrency: "Choose two different currencies.",
+      homeCurrency: "Choose the foreign currency that you got.",
+    },
+    unused: "Not used while {{currencyCode}} is your home currency",
+    removed: "{{currencyCode}} is back at the market rate",
+  },
+  cardFee: {
+    title: "Card fee",
+    subtitle: "What your bank adds abroad",
+    off: "Off",
+    range: "Up to {{percent}}",
+    removed: "Card fee removed",
+  },
+} as const;

@@ -55,7 +55,5 @@ export const legal: Translation<typeof english> = {
     subtitle: "Karya yang dipakai untuk membuat Berapa",
     assets: "Model, font, dan data",
     packages: "Perangkat lunak",
-    noLicenseText:
-      "Diterbitkan dengan lisensi {{license}}. Paket ini tidak menyertakan file lisensi.",
   },
 };

@@ -40,11 +40,11 @@ export const limits: Translation<typeof english> = {
   progress: "{{spentAmount}} dari {{limitAmount}}",
   approximateAmount: "Sekitar {{amount}}",
   noLimit: "Tanpa batas",
-  set: "Atur",
   empty: {
     title: "Ketahui sisa belanja Anda",
     message: "Dengan batas harian, tiap harga menunjukkan sisa anggaran hari ini.",
     action: "Atur batas harian",
   },
   removed: "Batas dihapus",
+  inactive: "{{amount}} · nonaktif tanpa Pro",
 };

@@ -55,6 +55,5 @@ export const legal: Translation<typeof english> = {
     subtitle: "ผลงานที่ใช้สร้าง Berapa",
     assets: "โมเดล ฟอนต์ และข้อมูล",
     packages: "ซอฟต์แวร์",
-    noLicenseText: "เผยแพร่ภายใต้สัญญาอนุญาต {{license}} แพ็กเกจนี้ไม่มีไฟล์สัญญาอนุญาต",
   },
 };

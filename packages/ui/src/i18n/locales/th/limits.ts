@@ -40,11 +40,11 @@ export const limits: Translation<typeof english> = {
   progress: "{{spentAmount}} จาก {{limitAmount}}",
   approximateAmount: "ประมาณ {{amount}}",
   noLimit: "ไม่มีวงเงิน",
-  set: "ตั้ง",
   empty: {
     title: "รู้ว่ายังใช้ได้อีกเท่าไร",
     message: "เมื่อตั้งวงเงินรายวัน ทุกราคาจะบอกว่างบวันนี้จะเหลือเท่าไร",
     action: "ตั้งวงเงินรายวัน",
   },
   removed: "ลบวงเงินแล้ว",
+  inactive: "{{amount}} · ปิดอยู่เมื่อไม่มี Pro",
 };

@@ -55,6 +55,5 @@ export const legal: Translation<typeof english> = {
     subtitle: "Berapa’nın yapımında kullanılan çalışmalar",
     assets: "Modeller, yazı tipleri ve veriler",
     packages: "Yazılım",
-    noLicenseText: "{{license}} lisansıyla yayımlanmıştır. Pakette lisans dosyası yok.",
   },
 };

@@ -40,11 +40,11 @@ export const limits: Translation<typeof english> = {
   progress: "{{spentAmount}} / {{limitAmount}}",
   approximateAmount: "Yaklaşık {{amount}}",
   noLimit: "Limit yok",
-  set: "Belirle",
   empty: {
     title: "Ne kadar kaldığını bilin",
     message: "Günlük limitle her fiyat, bugünkü bütçenizden ne kalacağını gösterir.",
     action: "Günlük limit belirle",
   },
   removed: "Limit kaldırıldı",
+  inactive: "{{amount}} · Pro olmadan kapalı",
 };

@@ -1,0 +1,3 @@
+import { BackupScreen } from "../src/screens/backup/backup-screen";
+
+export default BackupScreen;

@@ -1,0 +1,3 @@
+import { LanguageScreen } from "../src/screens/settings/language-screen";
+
+export default LanguageScreen;

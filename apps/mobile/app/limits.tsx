@@ -1,0 +1,3 @@
+import { LimitsScreen } from "../src/screens/limits/limits-screen";
+
+export default LimitsScreen;

@@ -1,0 +1,3 @@
+import { NoticesScreen } from "../src/screens/legal/notices-screen";
+
+export default NoticesScreen;

@@ -1,0 +1,3 @@
+import { RatesScreen } from "../src/screens/rates/rates-screen";
+
+export default RatesScreen;
