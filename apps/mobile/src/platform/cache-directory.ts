@@ -1,0 +1,8 @@
+import { Directory, Paths } from "expo-file-system";
+
+export function deleteCacheDirectory(directoryName: string): void {
+  const directory = new Directory(Paths.cache, directoryName);
+  if (directory.exists) {
+    directory.delete();
+  }
+}

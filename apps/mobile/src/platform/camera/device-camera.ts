@@ -1,0 +1,31 @@
+import type { Camera, CaptureGeometry } from "@berapa/client/scan/camera";
+import type { Frame } from "@berapa/core/recognition/text-recognizer";
+import { type CameraView, Camera as ExpoCamera } from "expo-camera";
+import { createElement, createRef } from "react";
+import { Linking } from "react-native";
+import { CameraPreview } from "./camera-preview";
+
+const JPEG_QUALITY = 0.9;
+
+export type ConsumePicture = (pictureUri: string, geometry: CaptureGeometry) => Promise<Frame>;
+
+export function createDeviceCamera(consumePicture: ConsumePicture): Camera {
+  const cameraRef = createRef<CameraView>();
+
+  return {
+    Preview: (props) => createElement(CameraPreview, { ...props, cameraRef }),
+    getPermission: async () => (await ExpoCamera.getCameraPermissionsAsync()).status,
+    requestPermission: async () => (await ExpoCamera.requestCameraPermissionsAsync()).status,
+    openSystemSettings: () => Linking.openSettings(),
+    async captureFrame(geometry) {
+      if (cameraRef.current === null) {
+        throw new Error("captureFrame requires a mounted Preview");
+      }
+      const picture = await cameraRef.current.takePictureAsync({
+        quality: JPEG_QUALITY,
+        shutterSound: false,
+      });
+      return consumePicture(picture.uri, geometry);
+    },
+  };
+}
