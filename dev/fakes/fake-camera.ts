@@ -1,6 +1,6 @@
 import type { Camera, CameraPermission, CameraPreviewProps } from "@berapa/client/scan/camera";
 import { createElement, type ReactNode, useEffect, useEffectEvent } from "react";
-import { createStore, useStore } from "zustand";
+import { createStore, type StoreApi, useStore } from "zustand";
 
 /** The part of a camera that produces images. */
 export type FrameSource = Pick<Camera, "Preview" | "captureFrame">;
@@ -16,6 +16,24 @@ export type FakeCamera = Camera & {
   getOpenSettingsCount(): number;
 };
 
+type FakePreviewProps = CameraPreviewProps & {
+  frameSource: FrameSource;
+  behaviorStore: StoreApi<CameraBehavior>;
+};
+
+function FakePreview({ frameSource, behaviorStore, ...previewProps }: FakePreviewProps): ReactNode {
+  const behavior = useStore(behaviorStore);
+  const reportError = useEffectEvent(previewProps.onError);
+
+  useEffect(() => {
+    if (behavior === "unavailable") {
+      reportError(new Error('Camera failed to start: behavior is "unavailable"'));
+    }
+  }, [behavior]);
+
+  return behavior === "ready" ? createElement(frameSource.Preview, previewProps) : null;
+}
+
 /** Adds a simulated permission, initially granted, and fault injection to `frameSource`. */
 export function createFakeCamera(
   frameSource: FrameSource,
@@ -26,21 +44,8 @@ export function createFakeCamera(
   let promptResponse: CameraPermission = "granted";
   let openSettingsCount = 0;
 
-  function Preview(props: CameraPreviewProps): ReactNode {
-    const behavior = useStore(behaviorStore);
-    const reportError = useEffectEvent(props.onError);
-
-    useEffect(() => {
-      if (behavior === "unavailable") {
-        reportError(new Error('Camera failed to start: behavior is "unavailable"'));
-      }
-    }, [behavior]);
-
-    return behavior === "ready" ? createElement(frameSource.Preview, props) : null;
-  }
-
   return {
-    Preview,
+    Preview: (props) => createElement(FakePreview, { ...props, frameSource, behaviorStore }),
     captureFrame: frameSource.captureFrame,
     getPermission: async () => currentPermission,
     async requestPermission() {

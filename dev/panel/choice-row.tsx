@@ -1,0 +1,87 @@
+import { AppText } from "@berapa/ui/primitives/app-text";
+import { ScalePressable } from "@berapa/ui/primitives/scale-pressable";
+import { createThemedStyles } from "@berapa/ui/theme/create-themed-styles";
+import { RADIUS, SIZE, SPACE } from "@berapa/ui/theme/tokens";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { DevSettings } from "../settings/dev-settings";
+import { updateDevSettings, useDevSettings } from "../settings/dev-settings-store";
+
+type Option<Value> = readonly [value: Value, label: string];
+
+type ChoiceRowProps<Value> = {
+  title: string;
+  options: readonly Option<Value>[];
+  /** Without it, the options are buttons instead of a radio group. */
+  selectedValue?: Value;
+  onSelect(value: Value): void;
+};
+
+export function ChoiceRow<Value>({
+  title,
+  options,
+  selectedValue,
+  onSelect,
+}: ChoiceRowProps<Value>): ReactNode {
+  const styles = useStyles();
+  const isRadioGroup = selectedValue !== undefined;
+
+  return (
+    <View style={styles.row}>
+      <AppText variant="rowTitle">{title}</AppText>
+      <View role={isRadioGroup ? "radiogroup" : "group"} aria-label={title} style={styles.options}>
+        {options.map(([value, label]) => {
+          const isSelected = value === selectedValue;
+          return (
+            <ScalePressable
+              key={label}
+              role={isRadioGroup ? "radio" : "button"}
+              aria-checked={isRadioGroup ? isSelected : undefined}
+              onPress={() => onSelect(value)}
+              style={[styles.option, isSelected && styles.selectedOption]}
+            >
+              <AppText variant="label" color={isSelected ? "primaryText" : "textPrimary"}>
+                {label}
+              </AppText>
+            </ScalePressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+type SettingRowProps<Key extends keyof DevSettings> = {
+  title: string;
+  settingKey: Key;
+  options: readonly Option<DevSettings[Key]>[];
+};
+
+export function SettingRow<Key extends keyof DevSettings>({
+  settingKey,
+  ...rowProps
+}: SettingRowProps<Key>): ReactNode {
+  const selectedValue = useDevSettings((settings) => settings[settingKey]);
+
+  function handleSelect(value: DevSettings[Key]): void {
+    void updateDevSettings({ [settingKey]: value });
+  }
+
+  return <ChoiceRow {...rowProps} selectedValue={selectedValue} onSelect={handleSelect} />;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { gap: SPACE.sm, padding: SPACE.rowPadding },
+  options: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
+  option: {
+    minHeight: SIZE.touchTarget,
+    minWidth: SIZE.touchTarget,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: SPACE.md,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+    borderColor: colors.border,
+  },
+  selectedOption: { borderColor: colors.primaryText, backgroundColor: colors.primarySubtle },
+}));
