@@ -1,3 +1,4 @@
+import { createTextLine } from "@berapa/core/recognition/create-text-line";
 import type { Rectangle } from "@berapa/core/recognition/geometry";
 import type { CharacterDefect, TextLine } from "@berapa/core/recognition/text-recognizer";
 import {
@@ -18,18 +19,11 @@ export type ScriptedTextRecognizer = FakeTextRecognizer & {
   setLines(...lines: ScriptedLine[]): void;
 };
 
-function createTextLine(scriptedLine: ScriptedLine, box: Rectangle): TextLine {
-  const line = typeof scriptedLine === "string" ? { text: scriptedLine } : scriptedLine;
-  const { text, confidence = DEFAULT_CONFIDENCE, defect = null } = line;
-  const characterWidth = box.width / text.length;
-  const characters = text.split("").map((character, index) => ({
-    text: character,
-    confidence,
-    box: { ...box, x: box.x + index * characterWidth, width: characterWidth },
-    isSmall: false,
-    defect,
-  }));
-  return { text, box, confidence, characters };
+function convertLine(scriptedLine: ScriptedLine, box: Rectangle): TextLine {
+  const options = typeof scriptedLine === "string" ? { text: scriptedLine } : scriptedLine;
+  const { text, confidence = DEFAULT_CONFIDENCE, defect = null } = options;
+  const line = createTextLine({ text, box, confidence });
+  return { ...line, characters: line.characters.map((character) => ({ ...character, defect })) };
 }
 
 /** Lays `lines` out as centred rows of equal height inside `framingBox`. */
@@ -41,7 +35,7 @@ export function layOutLines(lines: ScriptedLine[], framingBox: Rectangle): TextL
 
   return lines.map((line, rowIndex) => {
     const y = framingBox.y + rowIndex * rowHeight + (rowHeight - height) / 2;
-    return createTextLine(line, { x, y, width, height });
+    return convertLine(line, { x, y, width, height });
   });
 }
 
