@@ -9,6 +9,11 @@ export const BACKUP_FORMAT_NAME = "berapa-backup";
 export const BACKUP_FORMAT_VERSION = 1;
 export const MAX_BACKUP_SIZE_IN_MEGABYTES = 50;
 
+/** JSON tools can rewrite an instant with a UTC offset. Stored instants sort as UTC strings. */
+const instantSchema = z.iso
+  .datetime({ offset: true })
+  .transform((instant) => new Date(instant).toISOString());
+
 export const backupHeaderSchema = z.object({
   format: z.literal(BACKUP_FORMAT_NAME),
   version: z.int().positive(),
@@ -16,7 +21,7 @@ export const backupHeaderSchema = z.object({
 
 /** The items of `sessions` and `entries` are validated one by one, in time slices. */
 export const backupBodySchema = z.object({
-  createdAt: z.iso.datetime(),
+  createdAt: instantSchema,
   settings: settingsSchema,
   sessions: z.array(z.unknown()),
   entries: z.array(z.unknown()),
@@ -24,8 +29,10 @@ export const backupBodySchema = z.object({
 
 export const backupEntrySchema = entrySchema
   .omit({ rawText: true })
+  .extend({ createdAt: instantSchema })
   .transform((entry) => ({ ...entry, rawText: "" }));
 
 export const backupSessionSchema = sessionSchema
   .omit({ dateRange: true })
+  .extend({ startedAt: instantSchema, closedAt: instantSchema.nullable() })
   .transform((session) => ({ ...session, dateRange: null }));

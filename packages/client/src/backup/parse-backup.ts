@@ -1,7 +1,7 @@
 import type { Entry } from "@berapa/core/entries/entry";
 import { closeSession, type Session } from "@berapa/core/sessions/session";
 import type { Settings } from "@berapa/core/settings/settings";
-import type { ZodType } from "zod";
+import { type ZodType, z } from "zod";
 import { appendItems } from "../storage/pages";
 import { parseJson } from "../storage/parse-json";
 import { type ProgressListener, visitInTimeSlices } from "../time/time-slicing";
@@ -43,9 +43,7 @@ function getMalformedJsonCause(text: string): "empty" | "truncated" | "notBackup
   if (text === "") {
     return "empty";
   }
-  return text.startsWith("{") && BACKUP_MARKERS.some((marker) => text.includes(marker))
-    ? "truncated"
-    : "notBackup";
+  return BACKUP_MARKERS.some((marker) => text.includes(marker)) ? "truncated" : "notBackup";
 }
 
 function parseField<Value>(
@@ -67,10 +65,11 @@ async function parseItems<Item>(
   fieldName: string,
   onProgress?: ProgressListener,
 ): Promise<Item[]> {
+  const compiledSchema = z.compile(schema);
   const items: Item[] = [];
   function parseBatch(batch: unknown[]): void {
     for (const jsonItem of batch) {
-      items.push(parseField(schema, jsonItem, [fieldName, items.length]));
+      items.push(parseField(compiledSchema, jsonItem, [fieldName, items.length]));
     }
   }
   await visitInTimeSlices(appendItems([], jsonItems), parseBatch, { onProgress });

@@ -140,6 +140,7 @@ describe("prepareRestore", () => {
     ["a byte order mark", (text) => `\ufeff${text}`],
     ["CRLF line ends", (text) => text.replaceAll("\n", "\r\n")],
     ["tab indentation", (text) => JSON.stringify(JSON.parse(text), null, "\t")],
+    ["UTC offsets", (text) => text.replaceAll("T09:00:00.000Z", "T16:00:00+07:00")],
     ["reversed key order", (text) => JSON.stringify(JSON.parse(text, reverseKeys))],
   ])("returns the same plan for a file with %s", async (_name, rewriteText) => {
     const { plan } = await prepareRestoreFromText(targetStores, backupText);

@@ -1,4 +1,5 @@
 import { type Session, sessionSchema } from "@berapa/core/sessions/session";
+import { z } from "zod";
 import type { AppStores } from "../app/app-stores";
 import type { Pages } from "../storage/pages";
 import { SESSIONS_KEY_PREFIX } from "../storage/storage-keys";
@@ -13,7 +14,11 @@ export async function readClosedSessionPages({
   if (loadedPages !== null) {
     return loadedPages;
   }
-  const closedSessionPages = await readPages(database, SESSIONS_KEY_PREFIX, sessionSchema);
+  const closedSessionPages = await readPages(
+    database,
+    SESSIONS_KEY_PREFIX,
+    z.compile(sessionSchema),
+  );
   journal.setState({ closedSessionPages });
   return closedSessionPages;
 }

@@ -5,7 +5,8 @@ import {
   mergeRanges,
   type Period,
 } from "@berapa/core/calendar/local-date";
-import { type EntryTotals, sumEntries } from "@berapa/core/entries/entry-totals";
+import type { Entry } from "@berapa/core/entries/entry";
+import { type EntryTotals, sumEntries, sumHomeAmounts } from "@berapa/core/entries/entry-totals";
 import { getLimitProgress, type LimitProgress } from "@berapa/core/limits/limit-progress";
 import { getActiveLimits } from "@berapa/core/limits/limits";
 import type { Settings } from "@berapa/core/settings/settings";
@@ -33,20 +34,16 @@ export function calculateSpending(
   const { homeCurrency } = settings;
   const entries = journalMonths.flatMap((journalMonth) => journalMonth.entries);
 
-  function sumPeriod(period: Period): EntryTotals {
+  function selectEntries(period: Period): Entry[] {
     const range = getPeriodRange(period, today);
-    return sumEntries(
-      entries.filter((entry) => isDateInRange(entry.localDate, range)),
-      homeCurrency,
-    );
+    return entries.filter((entry) => isDateInRange(entry.localDate, range));
   }
 
-  return {
-    todayTotals: sumPeriod("day"),
-    limits: getActiveLimits(settings, isPro).map((limit) =>
-      getLimitProgress(limit, sumPeriod(limit.period).homeAmount, homeCurrency),
-    ),
-  };
+  const limits = getActiveLimits(settings, isPro).map((limit) => {
+    const spentAmount = sumHomeAmounts(selectEntries(limit.period), homeCurrency);
+    return getLimitProgress(limit, spentAmount, homeCurrency);
+  });
+  return { todayTotals: sumEntries(selectEntries("day"), homeCurrency), limits };
 }
 
 /** Today's total and the progress of each active limit, across all sessions. */

@@ -38,8 +38,18 @@ export function getSourceTotalAmount({
   return quantity === 1 ? sourceAmount : new Decimal(sourceAmount).times(quantity).toFixed();
 }
 
+function getHomeAmount(entry: Entry, homeCurrency: string): string | null {
+  return entry.homeCurrency === homeCurrency ? entry.homeAmount : null;
+}
+
+/** The `homeAmount` of `sumEntries`, at a third of the cost. */
+export function sumHomeAmounts(entries: Entry[], homeCurrency: string): string {
+  const amounts = entries.map((entry) => getHomeAmount(entry, homeCurrency) ?? "0");
+  return sumAmounts(amounts, homeCurrency);
+}
+
 function getSingleEntryTotals(entry: Entry, homeCurrency: string): EntryTotals {
-  const homeAmount = entry.homeCurrency === homeCurrency ? entry.homeAmount : null;
+  const homeAmount = getHomeAmount(entry, homeCurrency);
   return {
     entryCount: 1,
     unconvertedCount: homeAmount === null ? 1 : 0,

@@ -1,7 +1,7 @@
 import { type DateRange, getPeriodRange, isDateInRange, listDates } from "../calendar/local-date";
 import type { Category } from "../entries/category";
 import type { Entry } from "../entries/entry";
-import { type EntryTotals, sumEntries } from "../entries/entry-totals";
+import { type EntryTotals, sumEntries, sumHomeAmounts } from "../entries/entry-totals";
 import { groupEntries } from "../entries/group-entries";
 import { getLimitProgress, type LimitProgress } from "../limits/limit-progress";
 import type { ActiveLimit } from "../limits/limits";
@@ -44,7 +44,7 @@ function sumByCategory(entries: Entry[], totals: EntryTotals): CategorySpending[
   const totalAmount = new Decimal(totals.homeAmount);
   const entriesByCategory = groupEntries(entries, (entry) => entry.category);
   const categories = Array.from(entriesByCategory, ([category, categoryEntries]) => {
-    const amount = sumEntries(categoryEntries, totals.homeCurrency).homeAmount;
+    const amount = sumHomeAmounts(categoryEntries, totals.homeCurrency);
     const share = totalAmount.isZero() ? 0 : Decimal.div(amount, totalAmount).toNumber();
     return { category, amount, share };
   });
@@ -69,7 +69,7 @@ export function summarizePeriod(entries: Entry[], options: SummaryOptions): Peri
     : (dailyLimit?.limitAmount ?? null);
 
   const days = dates.map((date) => {
-    const amount = sumEntries(entriesByDate.get(date) ?? [], homeCurrency).homeAmount;
+    const amount = sumHomeAmounts(entriesByDate.get(date) ?? [], homeCurrency);
     const isOverLimitLine =
       limitLineAmount !== null && new Decimal(amount).greaterThan(limitLineAmount);
     return { date, amount, isOverLimitLine };
