@@ -27,3 +27,16 @@ export function applyEntryChanges(
     edited: entry.edited || isCurrencyChanged || isAmountChanged,
   };
 }
+
+/** False when `changes` only repeats the entry's values, such as "4.5" for "4.50". */
+export function hasEntryChanges(entry: Entry, changes: EntryChanges): boolean {
+  const changedEntry = { ...entry, ...changes };
+  return (
+    !new Decimal(changedEntry.sourceAmount).equals(entry.sourceAmount) ||
+    normalizeOptionalText(changedEntry.note, MAX_NOTE_LENGTH) !== entry.note ||
+    changedEntry.sourceCurrency !== entry.sourceCurrency ||
+    changedEntry.quantity !== entry.quantity ||
+    changedEntry.category !== entry.category ||
+    changedEntry.localDate !== entry.localDate
+  );
+}

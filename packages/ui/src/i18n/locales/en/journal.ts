@@ -1,1 +1,51 @@
-export const journal = {} as const;
+export const journal = {
+  subtitle: "Everything you added",
+  views: {
+    label: "Group by",
+    days: "Days",
+    sessions: "Sessions",
+  },
+  empty: {
+    title: "Nothing here yet",
+    message: "Every price you add is kept here, day by day.",
+  },
+  locked: {
+    dayTitle_one: "{{count}} entry, kept on this phone",
+    dayTitle_other: "{{count}} entries, kept on this phone",
+    subtitle: "Pro opens days older than a week",
+    unlock: "Unlock",
+  },
+  search: {
+    open: "Search the Journal",
+    close: "Close search",
+    placeholder: "Note, session, category, amount",
+    matchCount_one: "{{count}} match",
+    matchCount_other: "{{count}} matches",
+    noMatchTitle: "No entries match",
+    noMatchMessage: "Try a word from a note, a session name, a category or an amount.",
+    lockedTitle: "Older days are not searched",
+  },
+  sessions: {
+    emptyTitle: "No closed sessions yet",
+    emptyMessage: "Start a new session on Total, and the last one is kept here.",
+    openTotal: "Go to Total",
+  },
+  session: {
+    title: "Session",
+    unnamed: "Unnamed session",
+    total: "Session total",
+    rename: "Rename session",
+    nameLabel: "Session name",
+    namePlaceholder: "Night market",
+    delete: "Delete session",
+    deleteTitle: "Delete this session?",
+    deleteMessage_one: "Its {{count}} entry will be removed from your Journal.",
+    deleteMessage_other: "Its {{count}} entries will be removed from your Journal.",
+    deleted: "Session deleted",
+    lockedTitle: "This session is older than a week",
+    lockedMessage: "Its entries are kept on this phone. Pro opens them.",
+    missingTitle: "Nothing in this session",
+    missingMessage: "The session or its entries may have been deleted.",
+    openJournal: "Back to Journal",
+  },
+} as const;

@@ -1,1 +1,30 @@
-export const summaries = {} as const;
+export const summaries = {
+  subtitle: "Where your money went",
+  period: "Period",
+  week: {
+    label: "Week",
+    previous: "Previous week",
+    next: "Next week",
+    empty: "No entries in this week",
+    locked: "See your week at a glance",
+  },
+  month: {
+    label: "Month",
+    previous: "Previous month",
+    next: "Next month",
+    empty: "No entries in this month",
+    locked: "See your month at a glance",
+  },
+  emptyMessage: "Prices you add appear here by day and category.",
+  lockedMessage: "Daily spending and categories, by week or month.",
+  unlock: "Unlock with Pro",
+  remaining: "{{amount}} left of {{limit}}",
+  excess: "{{amount}} over the limit of {{limit}}",
+  dailyAverage: "{{amount}} a day",
+  chart: {
+    label: "Daily spending",
+    limitLine: "Limit · {{amount}} a day",
+    day: "{{date}}: {{amount}}",
+    dayOverLimit: "{{date}}: {{amount}}, over the limit",
+  },
+} as const;

@@ -1,1 +1,47 @@
-export const total = {} as const;
+export const total = {
+  subtitle: "A basket, a table or a whole day",
+  started: "Started {{start}}",
+  empty: "Scan a price to start a total.",
+  thisSession: "This session",
+  needsRates: "Available once every entry is converted",
+  newSession: {
+    title: "New session",
+    subtitle: "This one closes and stays in your Journal",
+    nameLabel: "Name for this session (optional)",
+    submit: "Start new session",
+    done: "Session saved to your Journal",
+  },
+  clear: {
+    subtitle: "Delete this session’s entries",
+    title_one: "Clear {{count}} entry?",
+    title_other: "Clear {{count}} entries?",
+    message: "Cleared entries leave your Journal too. To keep them, start a new session instead.",
+    confirm: "Clear entries",
+    done_one: "{{count}} entry cleared",
+    done_other: "{{count}} entries cleared",
+  },
+  surcharge: {
+    service: {
+      title: "Add service charge",
+      note: "Service {{percent}}",
+    },
+    tax: {
+      title: "Add tax",
+      note: "Tax {{percent}}",
+    },
+    subtitle: "A percentage of {{amount}}",
+    prompt: "Enter the percentage on the bill",
+    preview: "Adds {{amount}}",
+    tooSmall: "Too small to add. Enter a higher percentage.",
+    submit: "Add to total",
+  },
+  split: {
+    title: "Split the bill",
+    menuSubtitle: "See what each person pays",
+    subtitle: "Shares add up to exactly {{amount}}",
+    people: "People",
+    equalShare: "Each person pays",
+    share_one: "{{count}} person pays",
+    share_other: "{{count}} people each pay",
+  },
+} as const;

@@ -1,4 +1,51 @@
 import type { Translation } from "../../translation";
 import type { journal as english } from "../en/journal";
 
-export const journal: Translation<typeof english> = {};
+export const journal: Translation<typeof english> = {
+  subtitle: "ทุกรายการที่คุณเพิ่ม",
+  views: {
+    label: "จัดกลุ่มตาม",
+    days: "วัน",
+    sessions: "รอบ",
+  },
+  empty: {
+    title: "ยังไม่มีรายการ",
+    message: "ทุกราคาที่คุณเพิ่มจะเก็บไว้ที่นี่ แยกตามวัน",
+  },
+  locked: {
+    dayTitle_other: "{{count}} รายการ เก็บไว้ในเครื่องนี้",
+    subtitle: "Pro เปิดดูวันที่เก่ากว่าหนึ่งสัปดาห์ได้",
+    unlock: "ปลดล็อก",
+  },
+  search: {
+    open: "ค้นหาในบันทึก",
+    close: "ปิดการค้นหา",
+    placeholder: "โน้ต รอบ หมวดหมู่ จำนวนเงิน",
+    matchCount_other: "พบ {{count}} รายการ",
+    noMatchTitle: "ไม่พบรายการที่ตรงกัน",
+    noMatchMessage: "ลองใช้คำในโน้ต ชื่อรอบ หมวดหมู่ หรือจำนวนเงิน",
+    lockedTitle: "ไม่ได้ค้นหาในวันที่เก่ากว่า",
+  },
+  sessions: {
+    emptyTitle: "ยังไม่มีรอบที่ปิดแล้ว",
+    emptyMessage: "เมื่อเริ่มรอบใหม่ในหน้ายอดรวม รอบก่อนหน้าจะเก็บไว้ที่นี่",
+    openTotal: "ไปที่ยอดรวม",
+  },
+  session: {
+    title: "รอบ",
+    unnamed: "รอบที่ไม่มีชื่อ",
+    total: "ยอดรวมของรอบ",
+    rename: "เปลี่ยนชื่อรอบ",
+    nameLabel: "ชื่อรอบ",
+    namePlaceholder: "ตลาดนัด",
+    delete: "ลบรอบ",
+    deleteTitle: "ลบรอบนี้ไหม",
+    deleteMessage_other: "{{count}} รายการในรอบนี้จะถูกลบจากบันทึก",
+    deleted: "ลบรอบแล้ว",
+    lockedTitle: "รอบนี้เก่ากว่าหนึ่งสัปดาห์",
+    lockedMessage: "รายการยังเก็บอยู่ในเครื่องนี้ เปิดดูได้ด้วย Pro",
+    missingTitle: "ไม่มีรายการในรอบนี้",
+    missingMessage: "รอบหรือรายการอาจถูกลบไปแล้ว",
+    openJournal: "กลับไปที่บันทึก",
+  },
+};

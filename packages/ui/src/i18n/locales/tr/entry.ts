@@ -1,4 +1,22 @@
 import type { Translation } from "../../translation";
 import type { entry as english } from "../en/entry";
 
-export const entry: Translation<typeof english> = {};
+export const entry: Translation<typeof english> = {
+  editorTitle: "Kaydı düzenle",
+  price: "Fiyat",
+  note: "Not",
+  notePlaceholder: "Ne aldınız?",
+  changeDate: "Tarihi değiştir: {{date}}",
+  lockedDate: {
+    title: "Bu tarih bir haftadan eski",
+    message: "Bu kayıt Günlük’te yalnızca Pro ile görünür.",
+  },
+  deleted: "Kayıt silindi",
+  scanPrice: "Fiyat tara",
+  unconverted: {
+    count_one: "{{count}} kayıt çevrilmedi",
+    count_other: "{{count}} kayıt çevrilmedi",
+    notice_one: "{{count}} kayıt henüz çevrilmedi. Kur gelince hesaba katılacak.",
+    notice_other: "{{count}} kayıt henüz çevrilmedi. Kur gelince hesaba katılacak.",
+  },
+};

@@ -1,4 +1,50 @@
 import type { Translation } from "../../translation";
 import type { total as english } from "../en/total";
 
-export const total: Translation<typeof english> = {};
+export const total: Translation<typeof english> = {
+  subtitle: "Bir sepet, bir masa ya da bütün gün",
+  started: "Başlangıç {{start}}",
+  empty: "Toplama başlamak için bir fiyat tarayın.",
+  thisSession: "Bu oturum",
+  needsRates: "Tüm kayıtlar çevrilince kullanılabilir",
+  newSession: {
+    title: "Yeni oturum",
+    subtitle: "Bu oturum kapanır ve Günlük’te kalır",
+    nameLabel: "Bu oturumun adı (isteğe bağlı)",
+    submit: "Yeni oturum başlat",
+    done: "Oturum Günlük’e kaydedildi",
+  },
+  clear: {
+    subtitle: "Bu oturumun kayıtlarını siler",
+    title_one: "{{count}} kayıt silinsin mi?",
+    title_other: "{{count}} kayıt silinsin mi?",
+    message: "Kayıtlar Günlük’ten de silinir. Saklamak için yeni oturum başlatın.",
+    confirm: "Kayıtları sil",
+    done_one: "{{count}} kayıt silindi",
+    done_other: "{{count}} kayıt silindi",
+  },
+  surcharge: {
+    service: {
+      title: "Servis ücreti ekle",
+      note: "Servis {{percent}}",
+    },
+    tax: {
+      title: "Vergi ekle",
+      note: "Vergi {{percent}}",
+    },
+    subtitle: "{{amount}} üzerinden yüzde",
+    prompt: "Hesaptaki yüzdeyi girin",
+    preview: "{{amount}} eklenir",
+    tooSmall: "Tutar çok küçük. Daha yüksek bir yüzde girin.",
+    submit: "Toplama ekle",
+  },
+  split: {
+    title: "Hesabı bölüş",
+    menuSubtitle: "Kişi başı tutarı görün",
+    subtitle: "Payların toplamı tam {{amount}}",
+    people: "Kişi",
+    equalShare: "Kişi başı",
+    share_one: "{{count}} kişi öder",
+    share_other: "{{count}} kişinin her biri öder",
+  },
+};

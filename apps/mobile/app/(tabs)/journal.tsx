@@ -1,0 +1,3 @@
+import { JournalScreen } from "../../src/screens/journal/journal-screen";
+
+export default JournalScreen;

@@ -1,0 +1,3 @@
+import { SummariesScreen } from "../../src/screens/summaries/summaries-screen";
+
+export default SummariesScreen;

@@ -1,0 +1,3 @@
+import { TotalScreen } from "../../src/screens/total/total-screen";
+
+export default TotalScreen;

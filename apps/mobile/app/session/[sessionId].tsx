@@ -1,0 +1,3 @@
+import { SessionScreen } from "../../src/screens/journal/session-screen";
+
+export default SessionScreen;

@@ -1,0 +1,141 @@
+import { useAppStores } from "@berapa/client/app/app-stores";
+import { addEntry } from "@berapa/client/journal/entry-actions";
+import { clearOpenSession, startNewSession } from "@berapa/client/journal/session-actions";
+import { getSurchargeBase } from "@berapa/core/bill/surcharge";
+import type { Category } from "@berapa/core/entries/category";
+import type { EntryTotals } from "@berapa/core/entries/entry-totals";
+import type { Money } from "@berapa/core/money/money";
+import { useTranslate } from "@berapa/ui/i18n/use-translate";
+import { SessionNameSheet } from "@berapa/ui/journal/session-name-sheet";
+import { ConfirmDialog } from "@berapa/ui/states/confirm-dialog";
+import { useToast } from "@berapa/ui/states/toast-provider";
+import { type SessionAction, SessionMenu } from "@berapa/ui/total/session-menu";
+import { SplitBillSheet } from "@berapa/ui/total/split-bill-sheet";
+import { SurchargeSheet, type SurchargeSheetProps } from "@berapa/ui/total/surcharge-sheet";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { useOfferUndo } from "../entries/use-offer-undo";
+
+export type TotalOverlayName = "menu" | SessionAction;
+
+type TotalOverlayProps = {
+  name: TotalOverlayName;
+  totals: EntryTotals;
+  surchargeCategory: Category;
+  /** Null closes the overlay. */
+  onChange(name: TotalOverlayName | null): void;
+};
+
+/** The menu of the open session, or the sheet or dialog of one of its actions. */
+export function TotalOverlay({
+  name,
+  totals,
+  surchargeCategory,
+  onChange,
+}: TotalOverlayProps): ReactNode {
+  const billTotal = getSurchargeBase(totals);
+
+  function closeOverlay(): void {
+    onChange(null);
+  }
+
+  switch (name) {
+    case "menu":
+      return <SessionMenu billTotal={billTotal} onSelect={onChange} onClose={closeOverlay} />;
+    case "service":
+    case "tax":
+      return (
+        billTotal && (
+          <AddSurchargeSheet
+            kind={name}
+            billTotal={billTotal}
+            category={surchargeCategory}
+            onClose={closeOverlay}
+          />
+        )
+      );
+    case "split":
+      return (
+        billTotal && <SplitBillSheet totals={totals} billTotal={billTotal} onClose={closeOverlay} />
+      );
+    case "newSession":
+      return <NewSessionSheet onClose={closeOverlay} />;
+    case "clear":
+      return <ClearSessionDialog entryCount={totals.entryCount} onClose={closeOverlay} />;
+  }
+}
+
+type AddSurchargeSheetProps = Omit<SurchargeSheetProps, "onSubmit"> & { category: Category };
+
+function AddSurchargeSheet({ category, ...sheetProps }: AddSurchargeSheetProps): ReactElement {
+  const stores = useAppStores();
+  // One ID per opening, so that a double tap saves one entry.
+  const [entryId] = useState(() => stores.services.createUuid());
+
+  async function handleSubmit({ amount, currencyCode }: Money, note: string): Promise<void> {
+    const savedEntry = await addEntry(stores, {
+      id: entryId,
+      sourceAmount: amount,
+      sourceCurrency: currencyCode,
+      quantity: 1,
+      category,
+      note,
+      rawText: "",
+      edited: false,
+    });
+    if (savedEntry !== null) {
+      stores.services.haptics.playFeedback("entryAdded");
+      sheetProps.onClose();
+    }
+  }
+
+  return <SurchargeSheet {...sheetProps} onSubmit={handleSubmit} />;
+}
+
+function NewSessionSheet({ onClose }: { onClose(): void }): ReactElement {
+  const t = useTranslate();
+  const stores = useAppStores();
+  const { showToast } = useToast();
+
+  async function handleSubmit(closedSessionName: string): Promise<void> {
+    if ((await startNewSession(stores, closedSessionName)) !== null) {
+      onClose();
+      showToast({ message: t("total.newSession.done") });
+    }
+  }
+
+  return (
+    <SessionNameSheet
+      title={t("total.newSession.title")}
+      subtitle={t("total.newSession.subtitle")}
+      fieldLabel={t("total.newSession.nameLabel")}
+      submitLabel={t("total.newSession.submit")}
+      onSubmit={handleSubmit}
+      onClose={onClose}
+    />
+  );
+}
+
+type ClearSessionDialogProps = { entryCount: number; onClose(): void };
+
+function ClearSessionDialog({ entryCount, onClose }: ClearSessionDialogProps): ReactElement {
+  const t = useTranslate();
+  const stores = useAppStores();
+  const offerUndo = useOfferUndo();
+
+  function handleConfirm(): void {
+    onClose();
+    void offerUndo(clearOpenSession(stores), t("total.clear.done", { count: entryCount }));
+  }
+
+  return (
+    <ConfirmDialog
+      isOpen
+      title={t("total.clear.title", { count: entryCount })}
+      message={t("total.clear.message")}
+      confirmLabel={t("total.clear.confirm")}
+      isDestructive
+      onConfirm={handleConfirm}
+      onCancel={onClose}
+    />
+  );
+}

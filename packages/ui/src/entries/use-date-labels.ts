@@ -1,0 +1,45 @@
+import { addDays, type DateRange } from "@berapa/core/calendar/local-date";
+import { useMemo } from "react";
+import { useFormatters } from "../i18n/use-formatters";
+import { useTranslate } from "../i18n/use-translate";
+
+/** Each label includes the year when it is not the year of `today`. */
+export type DateLabels = {
+  /** "Today", "Yesterday" or "Wed 30 December" */
+  getDayHeading(date: string): string;
+  /** "Today", "Yesterday" or "30 Dec" */
+  getShortLabel(date: string): string;
+  /** "4 – 10 January" */
+  getRangeLabel(dateRange: DateRange): string;
+};
+
+function getYear(date: string): string {
+  return date.slice(0, "YYYY".length);
+}
+
+export function useDateLabels(today: string): DateLabels {
+  const t = useTranslate();
+  const { formatDate, formatDateRange, formatDayHeading, formatShortDate } = useFormatters();
+  const yesterday = useMemo(() => addDays(today, -1), [today]);
+
+  function getLabel(date: string, formatWithoutYear: (date: string) => string): string {
+    if (date === today) {
+      return t("common.today");
+    }
+    if (date === yesterday) {
+      return t("common.yesterday");
+    }
+    return getYear(date) === getYear(today) ? formatWithoutYear(date) : formatDate(date);
+  }
+
+  function getRangeLabel({ startDate, endDate }: DateRange): string {
+    const label = formatDateRange(startDate, endDate);
+    return getYear(endDate) === getYear(today) ? label : `${label} ${getYear(endDate)}`;
+  }
+
+  return {
+    getDayHeading: (date) => getLabel(date, formatDayHeading),
+    getShortLabel: (date) => getLabel(date, formatShortDate),
+    getRangeLabel,
+  };
+}
