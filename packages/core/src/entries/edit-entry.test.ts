@@ -4,7 +4,7 @@ import {
   TEST_RATE_SET,
 } from "@berapa/test/support/create-test-entry";
 import { describe, expect, it } from "vitest";
-import { applyEntryChanges } from "./edit-entry";
+import { applyEntryChanges, hasEntryChanges } from "./edit-entry";
 
 const entry = createTestEntry({ sourceAmount: "1000", sourceCurrency: "TRY" });
 const laterContext = createTestConversionContext({
@@ -47,5 +47,21 @@ describe("applyEntryChanges", () => {
     ["cuts a long note before a surrogate pair", `${"a".repeat(119)}🍜`, "a".repeat(119)],
   ])("%s", (_name, note, expected) => {
     expect(applyEntryChanges(entry, { note }, laterContext).note).toBe(expected);
+  });
+});
+
+describe("hasEntryChanges", () => {
+  it.each([
+    [{}, false],
+    [{ sourceAmount: "1000.00" }, false],
+    [{ note: "  " }, false],
+    [{ sourceAmount: "1000.01" }, true],
+    [{ sourceCurrency: "THB" }, true],
+    [{ quantity: 2 }, true],
+    [{ category: "food" }, true],
+    [{ note: "Tea" }, true],
+    [{ localDate: "2027-01-08" }, true],
+  ])("for %j returns %s", (changes, expected) => {
+    expect(hasEntryChanges(entry, changes)).toBe(expected);
   });
 });

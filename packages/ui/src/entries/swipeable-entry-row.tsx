@@ -65,7 +65,7 @@ export const SwipeableEntryRow = memo(function SwipeableEntryRow({
         ref={swipeableRef}
         overshootRight={false}
         onSwipeableOpenStartDrag={() => setSwipedEntryId(entry.id)}
-        onSwipeableClose={() => setSwipedEntryId(null)}
+        onSwipeableWillClose={() => setSwipedEntryId(null)}
         renderRightActions={() => (
           <DeleteAction isRevealed={isSwiped} onPress={() => onDeleteEntry(entry)} />
         )}

@@ -37,6 +37,8 @@ export function EntryEditor({ entry, onClose }: EntryEditorProps): ReactElement 
   // `changes` is spread last because `applyEntryChanges` trims a note that is still being typed.
   const draftEntry = { ...applyEntryChanges(entry, changes, context), ...changes };
   const { localDate, sourceAmount, sourceCurrency } = draftEntry;
+  // After a flight west, an entry's date can be later than today.
+  const isFutureEntry = entry.localDate > today;
 
   function addChanges(nextChanges: EntryChanges): void {
     setChanges((currentChanges) => ({ ...currentChanges, ...nextChanges }));
@@ -74,8 +76,7 @@ export function EntryEditor({ entry, onClose }: EntryEditorProps): ReactElement 
           activeField === "date" && (
             <EntryDatePicker
               date={localDate}
-              // After a flight west, an entry's date can be later than today.
-              maximumDate={entry.localDate > today ? entry.localDate : today}
+              maximumDate={isFutureEntry ? entry.localDate : today}
               onSelect={(date) => addChanges({ localDate: date })}
               onDismiss={() => setActiveField(null)}
             />
