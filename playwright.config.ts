@@ -34,8 +34,13 @@ export default defineConfig({
     timezoneId: "UTC",
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-      // No host name resolves, so neither the app nor Chromium can reach beyond loopback.
-      args: ["--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1", "--no-proxy-server"],
+      args: [
+        // No host name resolves, so neither the app nor Chromium can reach beyond loopback.
+        "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1",
+        "--no-proxy-server",
+        // Hinting rounds glyph widths, which a phone does not.
+        "--font-render-hinting=none",
+      ],
     },
   },
   webServer: {

@@ -1,6 +1,13 @@
 import type { Camera, CameraPreviewProps } from "@berapa/client/scan/camera";
 import { getFrameCrop } from "@berapa/mobile/platform/camera/frame-crop";
-import { type ReactNode, type RefObject, useEffect, useEffectEvent, useState } from "react";
+import {
+  createElement,
+  type ReactNode,
+  type RefObject,
+  useEffect,
+  useEffectEvent,
+  useState,
+} from "react";
 import type { FrameSource } from "../fakes/fake-camera";
 import type { DevPlatform } from "../services/dev-platform";
 import { useDevSettings } from "../settings/dev-settings-store";
@@ -48,7 +55,7 @@ export function createDevFrameSource({ camera, cropImage }: DevPlatform): FrameS
   const zoomRef = { current: 0 };
 
   return {
-    Preview: (props) => <SelectedPreview {...props} camera={camera} zoomRef={zoomRef} />,
+    Preview: (props) => createElement(SelectedPreview, { ...props, camera, zoomRef }),
     captureFrame(geometry) {
       const settings = useDevSettings.getState();
       if (settings.cameraSource === "device") {

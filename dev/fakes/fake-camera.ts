@@ -5,8 +5,8 @@ import { createStore, type StoreApi, useStore } from "zustand";
 /** The part of a camera that produces images. */
 export type FrameSource = Pick<Camera, "Preview" | "captureFrame">;
 
-/** `starting` never calls `onReady`; `unavailable` calls `onError`. */
-export type CameraBehavior = "ready" | "starting" | "unavailable";
+/** `starting` never calls `onReady`; `unavailable` calls `onError`; `throwing` throws in render. */
+export type CameraBehavior = "ready" | "starting" | "unavailable" | "throwing";
 
 export type FakeCamera = Camera & {
   setBehavior(behavior: CameraBehavior): void;
@@ -31,6 +31,9 @@ function FakePreview({ frameSource, behaviorStore, ...previewProps }: FakePrevie
     }
   }, [behavior]);
 
+  if (behavior === "throwing") {
+    throw new Error('Preview failed to render: behavior is "throwing"');
+  }
   return behavior === "ready" ? createElement(frameSource.Preview, previewProps) : null;
 }
 

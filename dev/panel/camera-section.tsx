@@ -57,6 +57,7 @@ export function CameraSection({ pickPhoto }: PhotoPickerProps): ReactNode {
             ["ready", "Succeeds"],
             ["starting", "Never finishes"],
             ["unavailable", "Fails"],
+            ["throwing", "Render error"],
           ]}
         />
         <SettingRow

@@ -21,13 +21,15 @@ const TABS = [
   { value: "data", label: "Data" },
 ] as const;
 
+type TabName = (typeof TABS)[number]["value"];
+
 export function closePanel(): void {
   void updateDevSettings({ isPanelOpen: false });
 }
 
 export function DeveloperPanel({ pickPhoto }: PhotoPickerProps): ReactNode {
   const styles = useStyles();
-  const [activeTab, setActiveTab] = useState<(typeof TABS)[number]["value"]>("camera");
+  const [activeTab, setActiveTab] = useState<TabName>("camera");
 
   return (
     <SafeAreaView style={styles.panel}>
@@ -38,7 +40,7 @@ export function DeveloperPanel({ pickPhoto }: PhotoPickerProps): ReactNode {
           </AppText>
           <IconButton icon={XIcon} label="Close the developer panel" onPress={closePanel} />
         </View>
-        <SegmentedControl
+        <SegmentedControl<TabName>
           label="Section"
           options={TABS}
           value={activeTab}

@@ -35,6 +35,8 @@ function FocusPicker({ photo }: { photo: StillImage }): ReactNode {
 
   return (
     <View
+      role="img"
+      aria-label="Photo to aim at"
       style={styles.thumbnail}
       onStartShouldSetResponder={() => true}
       onResponderRelease={handleTouch}

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { AppServices } from "@berapa/client/app/app-services";
 import type {
+  DatePickerProps,
   DeviceInfo,
   DeviceLocale,
   HapticEvent,
@@ -16,8 +17,8 @@ import {
   type FakeRateSource,
 } from "@berapa/dev/fakes/fake-rate-source";
 import { createFakeStorage } from "@berapa/dev/fakes/fake-storage";
-import { createFakeDatePicker, type FakeDatePicker } from "./fake-date-picker";
 import { createFakeFiles, type FakeFiles } from "./fake-files";
+import { createPropsRecorder } from "./props-recorder";
 import {
   createScriptedTextRecognizer,
   type ScriptedTextRecognizer,
@@ -39,20 +40,21 @@ const US_ENGLISH_LOCALE: DeviceLocale = {
 type FakeDeviceInfo = DeviceInfo & { setLocale(changes: Partial<DeviceLocale>): void };
 type FakeHaptics = Haptics & { playedEvents: HapticEvent[] };
 
-export type TestServices = AppServices &
-  FakeDatePicker & {
-    camera: TestCamera;
-    textRecognizer: ScriptedTextRecognizer;
-    rateSource: FakeRateSource;
-    billing: FakeBilling;
-    storage: ReturnType<typeof createFakeStorage>;
-    connectivity: FakeConnectivity;
-    lifecycle: FakeLifecycle;
-    clock: FakeClock;
-    deviceInfo: FakeDeviceInfo;
-    haptics: FakeHaptics;
-    files: FakeFiles;
-  };
+export type TestServices = AppServices & {
+  camera: TestCamera;
+  textRecognizer: ScriptedTextRecognizer;
+  rateSource: FakeRateSource;
+  billing: FakeBilling;
+  storage: ReturnType<typeof createFakeStorage>;
+  connectivity: FakeConnectivity;
+  lifecycle: FakeLifecycle;
+  clock: FakeClock;
+  deviceInfo: FakeDeviceInfo;
+  haptics: FakeHaptics;
+  files: FakeFiles;
+  /** Returns the props of the mounted picker, so that a test can call `onSelect`. */
+  getDatePickerProps(): DatePickerProps | null;
+};
 
 function createFakeDeviceInfo(): FakeDeviceInfo {
   let locale = US_ENGLISH_LOCALE;
@@ -73,6 +75,7 @@ function createFakeHaptics(): FakeHaptics {
 /** An online en-US phone at TEST_TIME, with empty storage, fresh rates and camera permission. */
 export function createTestServices(overrides: Partial<AppServices> = {}): TestServices {
   const clock = createFakeClock(createFixedClock(TEST_TIME, TEST_TIME_ZONE));
+  const datePicker = createPropsRecorder<DatePickerProps>();
   const fakeServices: TestServices = {
     camera: createTestCamera(),
     textRecognizer: createScriptedTextRecognizer(),
@@ -87,7 +90,8 @@ export function createTestServices(overrides: Partial<AppServices> = {}): TestSe
     haptics: createFakeHaptics(),
     files: createFakeFiles(),
     createUuid: () => randomUUID(),
-    ...createFakeDatePicker(),
+    DatePicker: datePicker.Component,
+    getDatePickerProps: datePicker.getProps,
   };
   return Object.assign(fakeServices, overrides);
 }

@@ -1,7 +1,8 @@
 import type { CameraPreviewProps } from "@berapa/client/scan/camera";
 import type { Frame } from "@berapa/core/recognition/text-recognizer";
 import { createFakeCamera, type FakeCamera } from "@berapa/dev/fakes/fake-camera";
-import { useEffect, useEffectEvent } from "react";
+import { createElement, type ReactNode, useEffect, useEffectEvent } from "react";
+import { createPropsRecorder, type PropsRecorder } from "./props-recorder";
 
 const BLANK_FRAME: Frame = {
   width: 640,
@@ -16,36 +17,32 @@ export type TestCamera = FakeCamera & {
   getCaptureCount(): number;
 };
 
+type ReadyPreviewProps = CameraPreviewProps & { recorder: PropsRecorder<CameraPreviewProps> };
+
+function ReadyPreview({ recorder, ...previewProps }: ReadyPreviewProps): ReactNode {
+  const reportReady = useEffectEvent(previewProps.onReady);
+
+  useEffect(() => {
+    reportReady();
+  }, []);
+
+  return createElement(recorder.Component, previewProps);
+}
+
 /** Renders nothing, is ready on mount and captures a blank frame. */
 export function createTestCamera(): TestCamera {
-  let previewProps: CameraPreviewProps | null = null;
+  const recorder = createPropsRecorder<CameraPreviewProps>();
   let captureCount = 0;
 
-  function Preview(props: CameraPreviewProps): null {
-    const reportReady = useEffectEvent(props.onReady);
-
-    useEffect(() => {
-      reportReady();
-    }, []);
-
-    useEffect(() => {
-      previewProps = props;
-      return () => {
-        previewProps = null;
-      };
-    }, [props]);
-
-    return null;
-  }
-
-  async function captureFrame(): Promise<Frame> {
-    captureCount += 1;
-    return BLANK_FRAME;
-  }
-
   return {
-    ...createFakeCamera({ Preview, captureFrame }),
-    getPreviewProps: () => previewProps,
+    ...createFakeCamera({
+      Preview: (props) => createElement(ReadyPreview, { ...props, recorder }),
+      async captureFrame() {
+        captureCount += 1;
+        return BLANK_FRAME;
+      },
+    }),
+    getPreviewProps: recorder.getProps,
     getCaptureCount: () => captureCount,
   };
 }
