@@ -6,15 +6,18 @@ import { SafeAreaInsetsContext, SafeAreaProvider } from "react-native-safe-area-
 import { DEFAULT_LOCALE } from "../src/i18n/locale";
 import { Screen } from "../src/shell/screen";
 import { UiProvider } from "../src/shell/ui-provider";
+import { type ColorScheme, THEMES } from "../src/theme/theme";
 import "./fonts.css";
 
 const PHONE_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
 
 function wrapStory(Story: ComponentType, { globals, parameters }: StoryContext): ReactElement {
+  const colorScheme: ColorScheme = globals.theme;
+  const backgroundColor = THEMES[colorScheme].colors.background;
   return (
-    <SafeAreaProvider style={StyleSheet.absoluteFill}>
+    <SafeAreaProvider style={[StyleSheet.absoluteFill, { backgroundColor }]}>
       <SafeAreaInsetsContext value={PHONE_INSETS}>
-        <UiProvider {...DEFAULT_LOCALE} colorScheme={globals.theme} languageCode={globals.language}>
+        <UiProvider {...DEFAULT_LOCALE} colorScheme={colorScheme} languageCode={globals.language}>
           {parameters.isFullScreen ? (
             <Story />
           ) : (

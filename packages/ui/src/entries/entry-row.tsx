@@ -80,4 +80,6 @@ function EntryAmounts({ entry }: { entry: EntryRowData }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ amounts: { maxWidth: "52%", alignItems: "flex-end", gap: 1 } });
+const styles = StyleSheet.create({
+  amounts: { maxWidth: "100%", marginLeft: "auto", alignItems: "flex-end", gap: 1 },
+});

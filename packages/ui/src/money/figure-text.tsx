@@ -4,15 +4,14 @@ import {
   type StyleProp,
   StyleSheet,
   Text,
-  useWindowDimensions,
   View,
   type ViewStyle,
 } from "react-native";
 import type { ColorName } from "../theme/colors";
 import { useTheme } from "../theme/theme";
-import { MAX_FONT_SCALE } from "../theme/tokens";
 import { FONT_FAMILIES, type FontWeight } from "../theme/typography";
-import { calculateTextWidth } from "./text-width";
+import { useFontScale } from "../theme/use-font-scale";
+import { calculateTextWidth, fitFontSizes } from "./text-width";
 
 const FIGURE_SIZES = {
   result: { figureSize: 54, unitSize: 19, lineHeight: 66, weight: "semibold" },
@@ -26,6 +25,7 @@ const FIGURE_SIZES = {
 /** Extra width of the text box, so that pixel rounding never wraps the last character. */
 const WRAP_TOLERANCE = 20;
 const CARET_WIDTH = 3;
+const CARET_HEIGHT_IN_EM = 0.88;
 
 export type FigureAppearance = {
   size?: keyof typeof FIGURE_SIZES;
@@ -52,7 +52,7 @@ export function FigureText({
   style,
 }: FigureTextProps): ReactElement {
   const { colors } = useTheme();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.default);
+  const fontScale = useFontScale();
   const [availableWidth, setAvailableWidth] = useState(Number.POSITIVE_INFINITY);
 
   const { figureSize, unitSize, lineHeight, weight: defaultWeight } = FIGURE_SIZES[size];
@@ -61,7 +61,12 @@ export function FigureText({
   const baseWidth =
     calculateTextWidth(spacedFigure, figureSize) + calculateTextWidth(unit, unitSize);
   const preferredWidth = Math.ceil(baseWidth * fontScale);
-  const scale = Math.min(fontScale, availableWidth / baseWidth);
+  const { figureFontSize, unitFontSize } = fitFontSizes(
+    { text: spacedFigure, fontSize: figureSize * fontScale },
+    { text: unit, fontSize: unitSize * fontScale },
+    availableWidth,
+  );
+  const scale = figureFontSize / figureSize;
 
   function handleLayout(event: LayoutChangeEvent): void {
     const { width } = event.nativeEvent.layout;
@@ -72,21 +77,22 @@ export function FigureText({
   }
 
   const figureStyle = {
-    width: baseWidth * scale + WRAP_TOLERANCE,
+    width: Math.min(preferredWidth, availableWidth) + WRAP_TOLERANCE,
     height: Math.ceil(lineHeight * scale),
     color: colors[color],
     fontFamily: FONT_FAMILIES.latin[figureWeight],
-    fontSize: figureSize * scale,
+    fontSize: figureFontSize,
     lineHeight: lineHeight * scale,
   };
   const unitStyle = {
     color: colors[unitColor],
     fontFamily: FONT_FAMILIES.latin[figureWeight === "regular" ? "regular" : "medium"],
-    fontSize: unitSize * scale,
+    fontSize: unitFontSize,
   };
   const caretStyle = {
-    left: calculateTextWidth(figure, figureSize * scale) + CARET_WIDTH * scale,
-    height: figureSize * scale * 0.88,
+    left: calculateTextWidth(figure, figureFontSize) + CARET_WIDTH * scale,
+    width: Math.ceil(CARET_WIDTH * scale),
+    height: figureFontSize * CARET_HEIGHT_IN_EM,
     backgroundColor: colors.primary,
   };
 
@@ -110,5 +116,5 @@ export function FigureText({
 
 const styles = StyleSheet.create({
   container: { maxWidth: "100%", flexShrink: 1, justifyContent: "center" },
-  caret: { position: "absolute", width: CARET_WIDTH, borderRadius: CARET_WIDTH },
+  caret: { position: "absolute", borderRadius: CARET_WIDTH },
 });

@@ -1,3 +1,5 @@
+const MIN_UNIT_FONT_SIZE = 11;
+
 // Advance widths of IBM Plex Sans SemiBold in em. The lighter weights are no wider.
 const DIGIT_WIDTH = 0.6;
 const CHARACTER_WIDTHS: Record<string, number> = {
@@ -44,4 +46,31 @@ export function calculateTextWidth(text: string, fontSize: number): number {
     widthInEm += CHARACTER_WIDTHS[character] ?? DIGIT_WIDTH;
   }
   return widthInEm * fontSize;
+}
+
+type TextRun = { text: string; fontSize: number };
+
+/**
+ * Font sizes at which `figure` followed by `unit` fits `availableWidth`. Both shrink in proportion,
+ * except that the unit stays at MIN_UNIT_FONT_SIZE while the figure is larger than that.
+ */
+export function fitFontSizes(
+  figure: TextRun,
+  unit: TextRun,
+  availableWidth: number,
+): { figureFontSize: number; unitFontSize: number } {
+  const figureWidthInEm = calculateTextWidth(figure.text, 1);
+  const unitWidthInEm = calculateTextWidth(unit.text, 1);
+  const scale =
+    availableWidth / (figureWidthInEm * figure.fontSize + unitWidthInEm * unit.fontSize);
+  if (scale >= 1) {
+    return { figureFontSize: figure.fontSize, unitFontSize: unit.fontSize };
+  }
+  const uniformFontSize = availableWidth / (figureWidthInEm + unitWidthInEm);
+  const unitFontSize = Math.max(
+    unit.fontSize * scale,
+    Math.min(MIN_UNIT_FONT_SIZE, uniformFontSize),
+  );
+  const figureFontSize = (availableWidth - unitWidthInEm * unitFontSize) / figureWidthInEm;
+  return { figureFontSize, unitFontSize };
 }

@@ -3,9 +3,9 @@ import { CheckIcon } from "phosphor-react-native/src/icons/Check";
 import type { ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
 import { useTheme } from "../theme/theme";
-import { RowLayout, type RowLayoutProps } from "./row-layout";
+import { RowLayout, type RowProps } from "./row-layout";
 
-export type ListRowProps = RowLayoutProps & {
+export type ListRowProps = RowProps & {
   /** Follows `trailing`. Defaults to "chevron" when the row has `onPress`. */
   accessory?: "chevron" | "check" | "spinner" | "none";
 };
@@ -13,7 +13,6 @@ export type ListRowProps = RowLayoutProps & {
 export function ListRow({
   onPress,
   accessory = onPress ? "chevron" : "none",
-  trailing,
   ...rowProps
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
@@ -21,9 +20,8 @@ export function ListRow({
     <RowLayout
       aria-busy={accessory === "spinner"}
       onPress={onPress}
-      trailing={
+      indicator={
         <>
-          {trailing}
           {accessory === "chevron" && <CaretRightIcon size={16} color={colors.textSecondary} />}
           {accessory === "check" && (
             <CheckIcon size={20} weight="bold" color={colors.primaryText} />

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { ListRow } from "./list-row";
-import type { RowLayoutProps } from "./row-layout";
+import type { RowProps } from "./row-layout";
 
-type RadioRowProps = RowLayoutProps & { isSelected: boolean; onPress(): void };
+type RadioRowProps = RowProps & { isSelected: boolean; onPress(): void };
 
 export function RadioRow({ isSelected, ...rowProps }: RadioRowProps): ReactElement {
   return (

@@ -4,10 +4,13 @@ import { createThemedStyles } from "../theme/create-themed-styles";
 import type { IconComponent } from "../theme/icon";
 import type { Tone } from "../theme/theme";
 import { OPACITY, SIZE, SPACE } from "../theme/tokens";
+import { useFontScale } from "../theme/use-font-scale";
 import { AppText } from "./app-text";
 import { IconTile } from "./icon-tile";
 
-export type RowLayoutProps = AccessibilityProps & {
+const MIN_TEXT_WIDTH = 90;
+
+export type RowProps = AccessibilityProps & {
   title: string;
   subtitle?: string;
   maxTitleLineCount?: number;
@@ -16,10 +19,13 @@ export type RowLayoutProps = AccessibilityProps & {
   tone?: Tone;
   /** Replaces the icon tile. */
   leading?: ReactNode;
+  /** Moves below the text when it would leave the text less than MIN_TEXT_WIDTH. */
   trailing?: ReactNode;
   isDisabled?: boolean;
   onPress?(): void;
 };
+
+type RowLayoutProps = RowProps & { indicator?: ReactNode };
 
 /** The layout and press feedback that ListRow, SwitchRow, RadioRow and EntryRow share. */
 export function RowLayout({
@@ -30,30 +36,35 @@ export function RowLayout({
   tone,
   leading,
   trailing,
+  indicator,
   isDisabled = false,
   onPress,
   ...accessibilityProps
 }: RowLayoutProps): ReactElement {
   const styles = useStyles();
+  const fontScale = useFontScale();
   const rowStyle = [styles.row, isDisabled && styles.disabled];
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
-      <View style={styles.textColumn}>
-        <AppText
-          variant="rowTitle"
-          color={tone === "error" ? "errorText" : "textPrimary"}
-          numberOfLines={maxTitleLineCount}
-        >
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="textSecondary">
-            {subtitle}
+      <View style={styles.body}>
+        <View style={[styles.textColumn, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <AppText
+            variant="rowTitle"
+            color={tone === "error" ? "errorText" : "textPrimary"}
+            numberOfLines={maxTitleLineCount}
+          >
+            {title}
           </AppText>
-        ) : null}
+          {subtitle ? (
+            <AppText variant="caption" color="textSecondary">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {trailing}
       </View>
-      {trailing}
+      {indicator}
     </>
   );
 
@@ -89,5 +100,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   pressed: { backgroundColor: colors.surfaceMuted },
   disabled: { opacity: OPACITY.disabled },
-  textColumn: { flex: 1, gap: 1 },
+  body: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACE.md,
+    rowGap: SPACE.xs,
+  },
+  textColumn: { flexGrow: 1, flexShrink: 1, gap: 1 },
 }));

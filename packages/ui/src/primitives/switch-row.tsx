@@ -3,14 +3,14 @@ import { View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { createThemedStyles } from "../theme/create-themed-styles";
 import { MOTION, RADIUS } from "../theme/tokens";
-import { RowLayout, type RowLayoutProps } from "./row-layout";
+import { RowLayout, type RowProps } from "./row-layout";
 
 const TRACK_WIDTH = 46;
 const TRACK_PADDING = 3;
 const THUMB_SIZE = 22;
 const THUMB_ON_OFFSET = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
 
-type SwitchRowProps = Pick<RowLayoutProps, "title" | "subtitle" | "icon" | "isDisabled"> & {
+type SwitchRowProps = Pick<RowProps, "title" | "subtitle" | "icon" | "isDisabled"> & {
   isOn: boolean;
   onChange(isOn: boolean): void;
 };
@@ -27,7 +27,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
       role="switch"
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
-      trailing={
+      indicator={
         <View style={[styles.track, isOn && styles.trackOn]}>
           <Animated.View style={[styles.thumb, thumbStyle]} />
         </View>
