@@ -4,17 +4,16 @@ import { SIGN_CLASSES } from "@berapa/ocr/glyphs/glyph-classes";
 import { appendGlyphHead, WEIGHTS_URL } from "../models/glyph-head";
 import { createRandom } from "../tags/drawing/random";
 import { loadFontFamilies } from "./lines/font-families";
-import { renderLine } from "./lines/render-line";
+import { LINE_SETS, renderLine } from "./lines/render-line";
 import { loadRecognizer } from "./recognizer-session";
 import { type Outcome, scoreLine } from "./score-line";
 
 const SEED = 1000;
 const LINE_COUNT = 2000;
 const MEASURES = [
-  { name: "small digits", outputIndex: 0, glyphClasses: ["smallDigit"] as const },
-  { name: "all signs", outputIndex: 0, glyphClasses: SIGN_CLASSES },
-  ...SIGN_CLASSES.map((sign) => ({ name: sign, outputIndex: 0, glyphClasses: [sign] })),
-  { name: "stacked signs", outputIndex: 1, glyphClasses: SIGN_CLASSES },
+  { name: "small digits", glyphClasses: ["smallDigit"] as const },
+  { name: "all signs", glyphClasses: SIGN_CLASSES },
+  ...SIGN_CLASSES.map((sign) => ({ name: sign, glyphClasses: [sign] })),
 ];
 
 function summarizeOutcomes(outcomes: readonly Outcome[]): Record<string, number | string> {
@@ -37,11 +36,9 @@ const random = createRandom(SEED);
 const results = MEASURES.map((measure) => ({ ...measure, outcomes: [] as Outcome[] }));
 
 for (let lineIndex = 0; lineIndex < LINE_COUNT; lineIndex++) {
-  const line = await renderLine(families, random);
-  const outputs = await runRecognizer(line.image);
-  for (const { outputIndex, glyphClasses, outcomes } of results) {
-    const probabilities = outputs[outputIndex] ?? new Float32Array();
-    const labels = line.labels[outputIndex] ?? [];
+  const { image, labels } = await renderLine(families, random.pickItem(LINE_SETS), random);
+  const probabilities = await runRecognizer(image);
+  for (const { glyphClasses, outcomes } of results) {
     outcomes.push(
       ...glyphClasses.map((glyphClass) => scoreLine(probabilities, labels, glyphClass)),
     );

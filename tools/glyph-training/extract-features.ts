@@ -11,7 +11,7 @@ import {
 import { createRandom } from "../tags/drawing/random";
 import { type Example, writeShard } from "./feature-store";
 import { loadFontFamilies } from "./lines/font-families";
-import { renderLine } from "./lines/render-line";
+import { LINE_SETS, type LineSet, renderLine } from "./lines/render-line";
 import { loadRecognizer } from "./recognizer-session";
 
 const LINES_PER_SHARD = 2000;
@@ -25,24 +25,24 @@ function appendFeatureOutput(graph: Graph): Graph {
   };
 }
 
-const [featureDirectory, ...seedArguments] = process.argv.slice(2);
+const [featureDirectory, setName, ...seedArguments] = process.argv.slice(2);
+const lineSet = LINE_SETS.find(({ name }) => name === setName);
 const seeds = seedArguments.map(Number);
-if (!featureDirectory || seeds.length === 0 || !seeds.every(Number.isInteger)) {
-  throw new Error("Usage: npm run extract -- FEATURE_DIRECTORY SEED...");
+if (!featureDirectory || !lineSet || seeds.length === 0 || !seeds.every(Number.isInteger)) {
+  throw new Error("Usage: npm run extract -- FEATURE_DIRECTORY loose|worn SEED...");
 }
 const families = loadFontFamilies("training");
 const runRecognizer = await loadRecognizer(appendFeatureOutput);
 
-async function* generateExamples(seed: number): AsyncGenerator<Example> {
+async function* generateExamples(settings: LineSet, seed: number): AsyncGenerator<Example> {
   const random = createRandom(seed);
   for (let lineIndex = 0; lineIndex < LINES_PER_SHARD; lineIndex++) {
-    const { image, labels } = await renderLine(families, random);
-    const [features = new Float32Array()] = await runRecognizer(image);
-    yield { features, labels };
+    const { image, labels } = await renderLine(families, settings, random);
+    yield { features: await runRecognizer(image), labels };
   }
 }
 
 for (const seed of seeds) {
-  await writeShard(join(featureDirectory, `seed-${seed}`), generateExamples(seed));
+  await writeShard(join(featureDirectory, `${setName}-${seed}`), generateExamples(lineSet, seed));
   console.log(`Wrote ${LINES_PER_SHARD} lines for seed ${seed}`);
 }

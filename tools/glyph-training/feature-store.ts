@@ -15,10 +15,10 @@ import { PROJECTION_LAYER } from "../models/glyph-head";
 /** The number of features of one time step. */
 export const FEATURE_COUNT = PROJECTION_LAYER.inputChannelCount * PROJECTION_LAYER.kernelHeight;
 
-/** `features` has the shape [T, FEATURE_COUNT], and `labels` the shape [outputs, T]. */
-export type Example = { features: Float32Array; labels: number[][] };
+/** `features` has the shape [T, FEATURE_COUNT], and `labels` the shape [T]. */
+export type Example = { features: Float32Array; labels: number[] };
 
-export type StoredExample = { stepCount: number; labels: number[][]; readFeatures(): Float32Array };
+export type StoredExample = { labels: number[]; readFeatures(): Float32Array };
 
 export async function writeShard(
   shardPath: string,
@@ -26,7 +26,7 @@ export async function writeShard(
 ): Promise<void> {
   mkdirSync(dirname(shardPath), { recursive: true });
   writeFileSync(`${shardPath}.features`, "");
-  const shardLabels: number[][][] = [];
+  const shardLabels: number[][] = [];
   for await (const { features, labels } of examples) {
     const bytes = new Uint8Array(features.buffer, features.byteOffset, features.byteLength);
     appendFileSync(`${shardPath}.features`, bytes);
@@ -43,11 +43,11 @@ export function readShards(directory: string): StoredExample[] {
 }
 
 function readShard(shardPath: string): StoredExample[] {
-  const shardLabels: number[][][] = JSON.parse(readFileSync(`${shardPath}.json`, "utf8"));
+  const shardLabels: number[][] = JSON.parse(readFileSync(`${shardPath}.json`, "utf8"));
   const fileDescriptor = openSync(`${shardPath}.features`, "r");
   let nextPosition = 0;
   return shardLabels.map((labels) => {
-    const stepCount = labels[0]?.length ?? 0;
+    const stepCount = labels.length;
     const position = nextPosition;
     nextPosition += stepCount * FEATURE_COUNT * Float32Array.BYTES_PER_ELEMENT;
 
@@ -57,6 +57,6 @@ function readShard(shardPath: string): StoredExample[] {
       return features;
     }
 
-    return { stepCount, labels, readFeatures };
+    return { labels, readFeatures };
   });
 }

@@ -3,7 +3,6 @@ import {
   CONTEXT_LAYERS,
   type LayerShape,
   OUTPUT_LAYER,
-  OUTPUT_NAMES,
   PROJECTION_LAYER,
 } from "../models/glyph-head";
 import type { Random } from "../tags/drawing/random";
@@ -17,10 +16,11 @@ export type HeadModel = {
   featureDeviation: tf.Tensor;
   projectionLayer: Layer;
   contextLayers: Layer[];
-  outputLayers: Layer[];
+  outputLayer: Layer;
 };
 
 const MIN_FEATURE_VARIANCE = 1e-4;
+const DROPOUT_RATE = 0.15;
 
 /** `sampleFeatures`, of shape [steps, features], sets the standardization of the input. */
 export function createHeadModel(sampleFeatures: tf.Tensor, random: Random): HeadModel {
@@ -30,7 +30,7 @@ export function createHeadModel(sampleFeatures: tf.Tensor, random: Random): Head
     featureDeviation: tf.sqrt(tf.add(variance, MIN_FEATURE_VARIANCE)),
     projectionLayer: createLayer(PROJECTION_LAYER, random),
     contextLayers: CONTEXT_LAYERS.map((shape) => createLayer(shape, random)),
-    outputLayers: OUTPUT_NAMES.map(() => createLayer(OUTPUT_LAYER, random)),
+    outputLayer: createLayer(OUTPUT_LAYER, random),
   };
 }
 
@@ -48,17 +48,27 @@ function createLayer(shape: LayerShape, random: Random): Layer {
   };
 }
 
-/** Returns the logits of each output. `stepMask` is 0 on the padding steps between lines. */
+/** Returns a view of `model` that ignores a random subset of the features, against overfitting. */
+export function dropFeatures(model: HeadModel, random: Random): HeadModel {
+  const { projectionLayer, featureMean } = model;
+  const featureScales = tf.rand([featureMean.size, 1], () =>
+    random.getBoolean(DROPOUT_RATE) ? 0 : 1 / (1 - DROPOUT_RATE),
+  );
+  const kernel = tf.mul(projectionLayer.kernel, featureScales);
+  return { ...model, projectionLayer: { ...projectionLayer, kernel } };
+}
+
+/** `stepMask` is 0 on the padding steps between lines. */
 export function computeLogits(
   model: HeadModel,
   features: tf.Tensor,
   stepMask: tf.Tensor,
-): tf.Tensor[] {
+): tf.Tensor {
   let hidden = features;
   for (const layer of getHiddenLayers(model)) {
     hidden = tf.mul(tf.relu(applyLayer(layer, hidden)), stepMask);
   }
-  return model.outputLayers.map((layer) => applyLayer(layer, hidden));
+  return applyLayer(model.outputLayer, hidden);
 }
 
 /** The standardization is folded into the projection, so the layers take raw features. */
@@ -89,7 +99,7 @@ function concatenateWindows(input: tf.Tensor, kernelWidth: number): tf.Tensor {
 
 /** Returns the weights in the format of WEIGHTS_URL. */
 export function serializeWeights(model: HeadModel): Buffer {
-  const tensors = [...getHiddenLayers(model), ...model.outputLayers].flatMap(
+  const tensors = [...getHiddenLayers(model), model.outputLayer].flatMap(
     ({ kernel, bias, kernelWidth }) => [
       tf.transpose(tf.reshape(kernel, [kernelWidth, -1, bias.size])),
       bias,

@@ -5,7 +5,7 @@ export type Outcome = "found" | "missed" | "falsePositive" | "absent";
 /** The confidence below which the app rejects a reading. */
 const MIN_PROBABILITY = 0.8;
 
-/** Compares one output of the head, of shape [T, classes], with the labels of its T steps. */
+/** Compares the head's output, of shape [T, classes], with the labels of its T steps. */
 export function scoreLine(
   probabilities: Float32Array,
   labels: readonly number[],

@@ -7,10 +7,16 @@ import { WEIGHTS_URL } from "../models/glyph-head";
 import { createRandom } from "../tags/drawing/random";
 import { type Batch, createBatch } from "./create-batch";
 import { readShards } from "./feature-store";
-import { computeLogits, createHeadModel, type HeadModel, serializeWeights } from "./head-model";
+import {
+  computeLogits,
+  createHeadModel,
+  dropFeatures,
+  type HeadModel,
+  serializeWeights,
+} from "./head-model";
 
 const SEED = 1;
-const DEFAULT_ITERATION_COUNT = 12_000;
+const DEFAULT_ITERATION_COUNT = 10_000;
 const LINES_PER_BATCH = 24;
 const STANDARDIZATION_LINE_COUNT = 400;
 const PEAK_LEARNING_RATE = 0.002;
@@ -27,10 +33,10 @@ class ScheduledAdamOptimizer extends tf.AdamOptimizer {
   }
 }
 
-/** The cross-entropy per line, summed over time steps and outputs. */
+/** The cross-entropy per line, summed over time steps. */
 function computeLoss(model: HeadModel, { features, stepMask, targets }: Batch): tf.Scalar {
-  const logProbabilities = tf.logSoftmax(tf.concat(computeLogits(model, features, stepMask)));
-  return tf.div(tf.sum(tf.mul(tf.concat(targets), logProbabilities)), -LINES_PER_BATCH);
+  const logProbabilities = tf.logSoftmax(computeLogits(model, features, stepMask));
+  return tf.div(tf.sum(tf.mul(targets, logProbabilities)), -LINES_PER_BATCH);
 }
 
 const { positionals, values: options } = parseArgs({
@@ -59,7 +65,8 @@ for (let iteration = 1; iteration <= iterationCount; iteration++) {
   optimizer.updateLearningRate(iteration, iterationCount);
   lossSum += tf.tidy(() => {
     const batch = sampleBatch(LINES_PER_BATCH);
-    return optimizer.minimize(() => computeLoss(model, batch), true)?.arraySync() ?? 0;
+    const loss = optimizer.minimize(() => computeLoss(dropFeatures(model, random), batch), true);
+    return loss?.arraySync() ?? 0;
   });
   if (iteration % LOG_INTERVAL === 0) {
     console.log(`Iteration ${iteration}: loss ${(lossSum / LOG_INTERVAL).toFixed(3)}`);

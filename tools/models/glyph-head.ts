@@ -54,11 +54,8 @@ export const OUTPUT_LAYER: LayerShape = {
   kernelWidth: 1,
 };
 
-/**
- * Each has its own output layer and the shape [1, T, GLYPH_CLASSES.length]. The second names a
- * sign above or below small digits, and is "other" everywhere else.
- */
-export const OUTPUT_NAMES = ["glyphProbabilities", "stackedSignProbabilities"];
+/** Shape [1, T, GLYPH_CLASSES.length]. */
+const OUTPUT_NAME = "glyphProbabilities";
 
 type ReadTensor = (dims: number[]) => FloatTensor;
 
@@ -72,13 +69,9 @@ export function appendGlyphHead(graph: Graph, weightBytes: Uint8Array): Graph {
     hiddenName = `glyphHidden${index}`;
     nodes.push(createNode("Relu", [`glyphLayer${index}`], hiddenName));
   }
-  for (const outputName of OUTPUT_NAMES) {
-    const logitsName = `${outputName}.logits`;
-    nodes.push(...createLayerNodes(OUTPUT_LAYER, hiddenName, logitsName, readTensor));
-    nodes.push(...createSoftmaxNodes(logitsName, outputName));
-  }
-  const outputs = OUTPUT_NAMES.map((outputName) => createOutput(outputName, FLOAT));
-  return { nodes, outputs: [...graph.outputs, ...outputs] };
+  nodes.push(...createLayerNodes(OUTPUT_LAYER, hiddenName, "glyphLogits", readTensor));
+  nodes.push(...createSoftmaxNodes("glyphLogits", OUTPUT_NAME));
+  return { nodes, outputs: [...graph.outputs, createOutput(OUTPUT_NAME, FLOAT)] };
 }
 
 function createTensorReader(weightBytes: Uint8Array): ReadTensor {

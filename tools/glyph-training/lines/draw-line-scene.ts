@@ -3,20 +3,24 @@ import { type Canvas, createCanvas, type SKRSContext2D } from "@napi-rs/canvas";
 import { drawBarcode, drawDotMatrixGrid } from "../../tags/drawing/print-effects";
 import type { Random } from "../../tags/drawing/random";
 import { drawLayout, drawText, type TextLayout } from "../../tags/drawing/text-layout";
+import { drawWear } from "./draw-wear";
 import type { GetFont } from "./font-families";
 import { createWord } from "./vocabulary";
 
 /** Pixels per layout unit. `y` is the digit height; a different `x` stretches the text. */
-export type SceneScale = { x: number; y: number };
+type SceneScale = { x: number; y: number };
+
+type LineScene = { layout: TextLayout; scale: SceneScale; getFont: GetFont; isWorn: boolean };
 
 /** The space around the digits, in layout units. */
 export const SCENE_MARGIN = { x: 2.2, y: 0.9 };
 
+const BARCODE_PROBABILITY = 0.1;
+const BORDER_PROBABILITY = 0.1;
+
 /** Draws a line on a random background, among the clutter that a loose crop includes. */
 export function drawLineScene(
-  layout: TextLayout,
-  scale: SceneScale,
-  getFont: GetFont,
+  { layout, scale, getFont, isWorn }: LineScene,
   random: Random,
 ): Canvas {
   // The origin is the left end of the baseline.
@@ -48,6 +52,9 @@ export function drawLineScene(
   if (random.getBoolean(0.1)) {
     context.fillStyle = background;
     drawDotMatrixGrid(context, box, 1 / random.getInteger(8, 16));
+  }
+  if (isWorn) {
+    drawWear(context, box, background, random);
   }
   return canvas;
 }
@@ -95,12 +102,12 @@ function drawMarks(context: SKRSContext2D, box: Rectangle, random: Random): void
   const lineWidth = box.width - 2 * SCENE_MARGIN.x;
   const gap = random.getNumber(0.15, 0.9);
   const thickness = random.getNumber(0.02, 0.1);
-  if (random.getBoolean(0.1)) {
+  if (random.getBoolean(BARCODE_PROBABILITY)) {
     const width = random.getNumber(2, 6);
     const x = random.pickItem([-gap - width, lineWidth + gap]);
     const height = random.getNumber(0.4, 1.2);
     drawBarcode(context, { x, y: random.getNumber(-1.1, -0.3), width, height }, random);
-  } else if (random.getBoolean(0.1)) {
+  } else if (random.getBoolean(BORDER_PROBABILITY)) {
     context.fillRect(random.pickItem([-gap, lineWidth + gap]), box.y, thickness, box.height);
   }
   if (random.getBoolean(0.2)) {

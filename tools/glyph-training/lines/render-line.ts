@@ -8,18 +8,33 @@ import { type FontFamily, pickLineFont } from "./font-families";
 import { labelSteps } from "./label-steps";
 import { createLineSpans, type LabelledSpan } from "./line-spans";
 
-/** `labels[outputIndex][stepIndex]`, for the head's outputs in the order of OUTPUT_NAMES. */
-export type RenderedLine = { image: PlanarImage; labels: number[][] };
+/** `labels` has one entry per time step. */
+export type RenderedLine = { image: PlanarImage; labels: number[] };
+
+/** The ratios are fractions of the crop's height. Each line takes one of `maxPaddingRatios`. */
+export type LineSet = {
+  name: string;
+  minDigitHeightRatio: number;
+  maxPaddingRatios: number[];
+  isWorn: boolean;
+};
+
+export const LINE_SETS: LineSet[] = [
+  { name: "loose", minDigitHeightRatio: 0.44, maxPaddingRatios: [0.3, 1], isWorn: false },
+  { name: "worn", minDigitHeightRatio: 0.58, maxPaddingRatios: [0.15, 0.3, 0.8], isWorn: true },
+];
 
 const INPUT_HEIGHT = 48;
 const STEP_WIDTH = 8;
 const MIN_STEP_COUNT = 3;
+const MAX_DIGIT_HEIGHT_RATIO = 0.94;
 /** In pixels. A smaller glyph is illegible, and its label would teach the head to guess. */
 const MIN_GLYPH_HEIGHT = 9;
 
 /** Renders a random line and crops it as loosely and inexactly as the detector does. */
 export async function renderLine(
   families: readonly FontFamily[],
+  { minDigitHeightRatio, maxPaddingRatios, isWorn }: LineSet,
   random: Random,
 ): Promise<RenderedLine> {
   const getFont = pickLineFont(families, random);
@@ -31,12 +46,13 @@ export async function renderLine(
   const stretch = random.getBoolean(0.5) ? random.getNumber(0.55, 1.25) : 1;
   const scale = { x: digitHeight * stretch, y: digitHeight };
 
-  const scene = drawLineScene(layout, scale, getFont, random);
+  const scene = drawLineScene({ layout, scale, getFont, isWorn }, random);
   const effects = pickCameraEffects(minSpanHeight * Math.min(scale.x, scale.y), random);
   const frame = await decodeFrame(capturePhoto(scene, effects, random));
 
-  const height = 1 / random.getNumber(0.44, 0.94);
-  const { left, width } = pickHorizontalCrop(layout, height / stretch, random);
+  const height = 1 / random.getNumber(minDigitHeightRatio, MAX_DIGIT_HEIGHT_RATIO);
+  const maxPadding = (height / stretch) * random.pickItem(maxPaddingRatios);
+  const { left, width } = pickHorizontalCrop(layout, maxPadding, random);
   const verticalOffset = (height - 0.9) * random.getNumber(-0.22, 0.22);
   const region = {
     center: {
@@ -50,11 +66,11 @@ export async function renderLine(
   const inputWidth = (INPUT_HEIGHT * region.width) / region.height;
   const stepCount = Math.max(MIN_STEP_COUNT, Math.round(inputWidth / STEP_WIDTH));
   const grid = { left, stepWidth: width / stepCount, stepCount };
+  // A sign above or below small digits shares their time steps, which are labelled as digits.
   const inlineGlyphs = layout.glyphs.filter((glyph) => !glyph.span.isStacked);
-  const stackedGlyphs = layout.glyphs.filter((glyph) => glyph.span.isStacked);
   return {
     image: sampleRegion(frame, region, { width: stepCount * STEP_WIDTH, height: INPUT_HEIGHT }),
-    labels: [labelSteps(inlineGlyphs, grid), labelSteps(stackedGlyphs, grid)],
+    labels: labelSteps(inlineGlyphs, grid),
   };
 }
 
@@ -71,14 +87,13 @@ function pickCameraEffects(minGlyphHeight: number, random: Random): CameraEffect
 /** Returns the crop's extent in layout units: the price or the whole line, with padding. */
 function pickHorizontalCrop(
   layout: TextLayout<LabelledSpan>,
-  cropHeight: number,
+  maxPadding: number,
   random: Random,
 ): { left: number; width: number } {
   function pickPadding(): number {
-    return Math.min(SCENE_MARGIN.x, cropHeight * random.getNumber(0, maxPaddingRatio));
+    return Math.min(SCENE_MARGIN.x, random.getNumber(0, maxPadding));
   }
 
-  const maxPaddingRatio = random.pickItem([0.3, 1]);
   const includesNeighbors = random.getBoolean(0.3);
   const glyphs = layout.glyphs.filter((glyph) => includesNeighbors || !glyph.span.isNeighbor);
   const left = Math.min(...glyphs.map((glyph) => glyph.left)) - pickPadding();
