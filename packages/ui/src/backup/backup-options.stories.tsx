@@ -1,0 +1,23 @@
+import type { Meta, StoryObj } from "@storybook/react-native-web-vite";
+import { fn } from "storybook/test";
+import { BackupOptions } from "./backup-options";
+
+const meta = {
+  component: BackupOptions,
+  args: {
+    isPro: false,
+    damagedValueCount: 0,
+    onExportBackup: fn(),
+    onRestore: fn(),
+    onExportCsv: fn(),
+    onUnlockHistory: fn(),
+    onExportDamagedData: fn(),
+  },
+} satisfies Meta<typeof BackupOptions>;
+
+export default meta;
+type Story = StoryObj<typeof meta>;
+
+export const Free: Story = {};
+export const Pro: Story = { args: { isPro: true } };
+export const DamagedData: Story = { args: { damagedValueCount: 2 } };

@@ -1,0 +1,62 @@
+import type { Scenario, ScenarioContext } from "../browser/support/scenario";
+import { pressAndWait, STALE_RATE_SET, typeDigits } from "../browser/support/settings-steps";
+
+const options = { url: "/rates" };
+const staleOptions = { ...options, rateSet: STALE_RATE_SET, devSettings: { isOnline: false } };
+const customRates = {
+  IDR: { paidCurrency: "USD", paidAmount: "100", receivedAmount: "1750000" },
+  THB: { paidCurrency: "EUR", paidAmount: "200", receivedAmount: "7740" },
+};
+const customOptions = { ...options, settings: { customRates, cardFeePercent: "2.5" } };
+
+async function typeCustomRate({ page, t }: ScenarioContext, receivedDigits: string): Promise<void> {
+  await page.getByRole("button", { name: t("rates.custom.add") }).click();
+  await typeDigits(page, "100");
+  await page.getByRole("button", { name: t("rates.custom.next") }).click();
+  await typeDigits(page, receivedDigits);
+}
+
+export const scenarios: Scenario[] = [
+  { state: "fresh", options },
+  { state: "stale", options: staleOptions },
+  { state: "missing", options: { ...staleOptions, rateSet: null } },
+  {
+    state: "refreshing",
+    options: { ...staleOptions, devSettings: { rateSourceBehavior: "pending" } },
+  },
+  {
+    state: "already-newest",
+    options,
+    runSteps: ({ page, t }) =>
+      pressAndWait(page, t("rates.refresh"), t("rates.outcomes.alreadyNewest.title")),
+  },
+  {
+    state: "offline",
+    options: staleOptions,
+    runSteps: ({ page, t }) =>
+      pressAndWait(page, t("rates.refresh"), t("rates.outcomes.offline.title")),
+  },
+  {
+    state: "failed",
+    options: { ...options, devSettings: { rateSourceBehavior: "failing" } },
+    runSteps: ({ page, t }) =>
+      pressAndWait(page, t("rates.refresh"), t("rates.outcomes.failed.title")),
+  },
+  { state: "custom", options: customOptions },
+  { state: "custom-new", options, runSteps: (context) => typeCustomRate(context, "") },
+  {
+    state: "custom-implausible",
+    options,
+    runSteps: (context) => typeCustomRate(context, "175000"),
+  },
+  {
+    state: "custom-editing",
+    options: customOptions,
+    runSteps: ({ page, t }) => pressAndWait(page, "1 USD =", t("rates.custom.paid")),
+  },
+  {
+    state: "card-fee",
+    options: customOptions,
+    runSteps: ({ page, t }) => pressAndWait(page, t("rates.cardFee.title"), t("common.save")),
+  },
+];

@@ -1,0 +1,24 @@
+import { expect, it } from "vitest";
+import { createNotices } from "./create-notices";
+
+function createWork(name, licenseText) {
+  return { name, license: "MIT", licenseText };
+}
+
+it("stores texts that differ only in line wrapping once", () => {
+  const packages = [
+    createWork("first", "Title\r\n\r\nOne\r\n  two\r\n"),
+    createWork("second", "Title\n\nOne two"),
+  ];
+
+  expect(createNotices([], packages).licenseTexts).toEqual(["Title\n\nOne two"]);
+});
+
+it("lists a package that is installed twice once, in name order", () => {
+  const packages = [createWork("zod", "Z"), createWork("axios", "A"), createWork("zod", "Z")];
+
+  expect(createNotices([], packages).packages).toEqual([
+    { name: "axios", license: "MIT", textIndex: 0 },
+    { name: "zod", license: "MIT", textIndex: 1 },
+  ]);
+});
