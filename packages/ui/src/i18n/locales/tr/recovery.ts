@@ -23,7 +23,7 @@ export const recovery: Translation<typeof english> = {
   damagedData: {
     title: "Bazı veriler okunamadı",
     message:
-      "Geri kalan her şey yüklendi, ancak bazı kayıtlar veya ayarlar eksik olabilir. Okunamayan kısım Ayarlar’da, Dışa aktarma ve yedekleme altında saklanıyor.",
+      "Geri kalan her şey yüklendi, ancak bazı kayıtlar veya ayarlar eksik olabilir. Okunamayan kısım Ayarlar’da, Dışa aktarma ve yedek altında saklanıyor.",
   },
   unknownRoute: {
     title: "Böyle bir sayfa yok",
