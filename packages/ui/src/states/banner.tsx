@@ -49,7 +49,12 @@ export function Banner({
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[backgroundColor] }, style]}>
-      <Icon size={22} weight={icon ? "duotone" : "fill"} color={colors[textColor]} />
+      <Icon
+        size={22}
+        weight={icon ? "duotone" : "fill"}
+        color={colors[textColor]}
+        style={styles.icon}
+      />
       <View style={styles.body}>
         <View accessible role="alert">
           <AppText variant="bodySmall" weight="semibold" color={textColor}>
@@ -97,6 +102,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.md,
     borderRadius: RADIUS.card,
   },
+  icon: { flexShrink: 0 },
   body: { flexGrow: 1, flexShrink: 1 },
   actionButton: {
     alignSelf: "flex-start",
