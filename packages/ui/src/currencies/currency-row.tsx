@@ -10,6 +10,9 @@ import { useTranslate } from "../i18n/use-translate";
 import { IconTile } from "../primitives/icon-tile";
 import { RadioRow } from "../primitives/radio-row";
 
+/** Symbols that IBM Plex Sans lacks: Armenian, Arabic, Bengali and Khmer ones, manat and lari. */
+const UNSUPPORTED_SYMBOL = /[\u058f\u060b\u0621-\u064a\u09f3\u17db\u20bc\u20be]/;
+
 type CurrencyRowProps = {
   currencyCode: string;
   homeCurrency: string;
@@ -28,6 +31,7 @@ export function CurrencyRow({
   const t = useTranslate();
   const { languageCode } = useLocale();
   const { formatRate } = useFormatters();
+  const symbol = getCurrencySymbol(currencyCode);
 
   function formatSubtitle(): string {
     const displayRate = getDisplayRate(createMarketTerms(currencyCode, homeCurrency, rateSet));
@@ -44,7 +48,7 @@ export function CurrencyRow({
     <RadioRow
       title={getCurrencyName(currencyCode, languageCode)}
       subtitle={formatSubtitle()}
-      leading={<IconTile text={getCurrencySymbol(currencyCode)} />}
+      leading={<IconTile text={UNSUPPORTED_SYMBOL.test(symbol) ? currencyCode : symbol} />}
       isSelected={isSelected}
       onPress={() => onSelect(currencyCode)}
     />

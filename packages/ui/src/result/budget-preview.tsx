@@ -1,9 +1,10 @@
 import { type LimitProgress, projectLimitProgress } from "@berapa/core/limits/limit-progress";
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { useFormatters } from "../i18n/use-formatters";
 import { useTranslate } from "../i18n/use-translate";
 import { AppText } from "../primitives/app-text";
-import { MAX_FONT_SCALE } from "../theme/tokens";
+import { MAX_FONT_SCALE, SPACE } from "../theme/tokens";
 
 const STATUS_COLORS = {
   ok: "textSecondary",
@@ -27,6 +28,7 @@ export function BudgetPreview({ dailyLimit, homeAmount }: BudgetPreviewProps): R
       weight={status === "ok" ? "regular" : "semibold"}
       color={STATUS_COLORS[status]}
       align="center"
+      style={styles.text}
       maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
     >
       {status === "exceeded"
@@ -37,3 +39,5 @@ export function BudgetPreview({ dailyLimit, homeAmount }: BudgetPreviewProps): R
     </AppText>
   );
 }
+
+const styles = StyleSheet.create({ text: { marginBottom: SPACE.xs } });

@@ -14,7 +14,6 @@ import { ButtonRow } from "../primitives/button-row";
 import { Stepper } from "../primitives/stepper";
 import { Sheet } from "../shell/sheet";
 import { Banner } from "../states/banner";
-import { useAnnouncement } from "../states/use-announcement";
 import { BudgetPreview } from "./budget-preview";
 import { ConversionCard } from "./conversion-card";
 import { PriceHeader } from "./price-header";
@@ -55,7 +54,6 @@ export function ResultSheet({
     draft.price,
     ...listDisplayAmounts(draft.price.amount, 1, terms, showUsd),
   ].map(({ amount, currencyCode }) => formatAmountWithCode(amount, currencyCode));
-  useAnnouncement([...new Set(amountTexts)].join(" = "));
 
   function toggleCategory(category: Category): void {
     onChange({ ...draft, category: category === draft.category ? null : category });
@@ -83,6 +81,7 @@ export function ResultSheet({
       isOpen
       isTitleHidden
       title={t("result.title")}
+      announcement={[...new Set(amountTexts)].join(" = ")}
       hasUnsavedInput={priceOrigin !== "scanned"}
       footer={footer}
       onClose={onDiscard}

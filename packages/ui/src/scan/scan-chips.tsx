@@ -25,8 +25,12 @@ export function CurrencyPairChip({
       style={styles.chip}
     >
       <OverlayText variant="rowTitle">{sourceCurrency}</OverlayText>
-      <ArrowRightIcon size={14} color={DARK_COLORS.textOnFill} />
-      <OverlayText variant="rowTitle">{homeCurrency}</OverlayText>
+      {sourceCurrency !== homeCurrency && (
+        <>
+          <ArrowRightIcon size={14} color={DARK_COLORS.textOnFill} />
+          <OverlayText variant="rowTitle">{homeCurrency}</OverlayText>
+        </>
+      )}
       <CaretDownIcon size={14} color={DARK_COLORS.textOnFill} />
     </ScalePressable>
   );

@@ -1,7 +1,7 @@
 import { FlashlightIcon } from "phosphor-react-native/src/icons/Flashlight";
 import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
 import { NumpadIcon } from "phosphor-react-native/src/icons/Numpad";
-import type { ReactElement } from "react";
+import { type ReactElement, use } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { useTranslate } from "../i18n/use-translate";
 import { IconButton } from "../primitives/icon-button";
@@ -9,7 +9,7 @@ import { ScalePressable } from "../primitives/scale-pressable";
 import { createThemedStyles } from "../theme/create-themed-styles";
 import { useTheme } from "../theme/theme";
 import { RADIUS } from "../theme/tokens";
-import { useIsShortScreen } from "../theme/use-is-short-screen";
+import { IsCompactContext } from "./is-compact-context";
 
 export type ShutterStatus = "starting" | "ready" | "reading" | "quotaUsed";
 
@@ -31,7 +31,7 @@ export function ScanControls({
   const t = useTranslate();
   const styles = useStyles();
   const { colors } = useTheme();
-  const isShortScreen = useIsShortScreen();
+  const isCompact = use(IsCompactContext);
   return (
     <View style={styles.controls}>
       <IconButton
@@ -48,7 +48,7 @@ export function ScanControls({
         aria-busy={shutterStatus === "reading"}
         disabled={shutterStatus === "starting"}
         onPress={() => onShutterPress()}
-        style={[styles.shutter, isShortScreen && styles.compactShutter]}
+        style={[styles.shutter, isCompact && styles.compactShutter]}
       >
         <View style={styles.shutterFill}>
           {shutterStatus === "reading" && (

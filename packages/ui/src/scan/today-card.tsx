@@ -1,6 +1,6 @@
 import type { EntryTotals } from "@berapa/core/entries/entry-totals";
 import type { LimitProgress } from "@berapa/core/limits/limit-progress";
-import type { ReactElement } from "react";
+import { type ReactElement, use } from "react";
 import { StyleSheet, View } from "react-native";
 import { useFormatters } from "../i18n/use-formatters";
 import { useTranslate } from "../i18n/use-translate";
@@ -8,7 +8,7 @@ import { MoneyText } from "../money/money-text";
 import { ProgressBar } from "../primitives/progress-bar";
 import { DARK_COLORS } from "../theme/colors";
 import { RADIUS, SPACE } from "../theme/tokens";
-import { useIsShortScreen } from "../theme/use-is-short-screen";
+import { IsCompactContext } from "./is-compact-context";
 import { OverlayText } from "./overlay-text";
 
 const FILL_COLORS = {
@@ -22,7 +22,7 @@ type TodayCardProps = { totals: EntryTotals; dailyLimit: LimitProgress | null };
 export function TodayCard({ totals, dailyLimit }: TodayCardProps): ReactElement {
   const t = useTranslate();
   const { formatAmount } = useFormatters();
-  const isShortScreen = useIsShortScreen();
+  const isCompact = use(IsCompactContext);
   const { homeAmount, homeCurrency, entryCount, unconvertedCount } = totals;
 
   function formatLimit({
@@ -39,14 +39,14 @@ export function TodayCard({ totals, dailyLimit }: TodayCardProps): ReactElement 
   }
 
   return (
-    <View style={[styles.card, isShortScreen && styles.compactCard]}>
+    <View style={[styles.card, isCompact && styles.compactCard]}>
       <View accessible style={styles.row}>
         <View style={styles.total}>
           <Caption text={t("common.today")} />
           <MoneyText
             amount={homeAmount}
             currencyCode={homeCurrency}
-            size={isShortScreen ? "subtitle" : "title"}
+            size={isCompact ? "subtitle" : "title"}
             weight="semibold"
             color="textOnFill"
             unitColor="cameraTextSecondary"
@@ -68,7 +68,7 @@ export function TodayCard({ totals, dailyLimit }: TodayCardProps): ReactElement 
           progress={dailyLimit.spentRatio}
           fillColor={FILL_COLORS[dailyLimit.status]}
           trackColor={DARK_COLORS.surfaceSelected}
-          height={isShortScreen ? 4 : 6}
+          height={isCompact ? 4 : 6}
         />
       )}
     </View>

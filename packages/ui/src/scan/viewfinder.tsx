@@ -15,6 +15,9 @@ import { SPACE } from "../theme/tokens";
 import { useIsShortScreen } from "../theme/use-is-short-screen";
 import { calculateFramingBox } from "./frame-geometry";
 import { FramingOverlay } from "./framing-overlay";
+import { IsCompactContext } from "./is-compact-context";
+
+const MIN_REGULAR_HEIGHT = 720;
 
 type ViewfinderProps = {
   /** Fills the viewfinder. */
@@ -25,7 +28,7 @@ type ViewfinderProps = {
   banners: ReactNode;
   /** Under the framing box. */
   status: ReactNode;
-  /** Above the controls. */
+  /** Above the controls. On a short screen, a rejection takes its space. */
   summary: ReactNode;
   isRejected: boolean;
   renderControls(geometry: { previewSize: Size; framingBox: Rectangle }): ReactNode;
@@ -51,7 +54,9 @@ export function Viewfinder({
     height: windowSize.height,
   });
   const framingBox = calculateFramingBox(previewSize);
-  const gap = useIsShortScreen() ? SPACE.sm : SPACE.cardPadding;
+  const isShortScreen = useIsShortScreen();
+  const isCompact = previewSize.height < MIN_REGULAR_HEIGHT;
+  const gap = isCompact ? SPACE.sm : SPACE.cardPadding;
   const pinchGesture = Gesture.Pinch()
     .runOnJS(true)
     .onChange((event) => onPinch(event.scaleChange));
@@ -64,41 +69,45 @@ export function Viewfinder({
   }
 
   return (
-    <GestureDetector gesture={pinchGesture}>
-      <View collapsable={false} onLayout={handleLayout} style={styles.viewfinder}>
-        <View aria-hidden style={StyleSheet.absoluteFill}>
-          {preview}
-        </View>
-        <ThemeProvider colorScheme="dark">
-          <FramingOverlay
-            previewSize={previewSize}
-            framingBox={framingBox}
-            cornerColor={isRejected ? "warningText" : "textOnFill"}
-          />
-        </ThemeProvider>
-        <View style={[styles.topArea, { height: framingBox.y, paddingTop: insets.top + SPACE.sm }]}>
-          <View style={[styles.sideMargins, styles.chips]}>{chips}</View>
-          <ScrollView
-            alwaysBounceVertical={false}
-            contentContainerStyle={[styles.sideMargins, styles.stack]}
+    <IsCompactContext value={isCompact}>
+      <GestureDetector gesture={pinchGesture}>
+        <View collapsable={false} onLayout={handleLayout} style={styles.viewfinder}>
+          <View aria-hidden style={StyleSheet.absoluteFill}>
+            {preview}
+          </View>
+          <ThemeProvider colorScheme="dark">
+            <FramingOverlay
+              previewSize={previewSize}
+              framingBox={framingBox}
+              cornerColor={isRejected ? "warningText" : "textOnFill"}
+            />
+          </ThemeProvider>
+          <View
+            style={[styles.topArea, { height: framingBox.y, paddingTop: insets.top + SPACE.sm }]}
           >
-            {banners}
-          </ScrollView>
-        </View>
-        <View
-          style={[styles.bottomArea, { marginTop: framingBox.height, gap, paddingVertical: gap }]}
-        >
-          <ScrollView
-            alwaysBounceVertical={false}
-            contentContainerStyle={[styles.sideMargins, styles.stack, styles.statusArea]}
+            <View style={[styles.sideMargins, styles.chips]}>{chips}</View>
+            <ScrollView
+              alwaysBounceVertical={false}
+              contentContainerStyle={[styles.sideMargins, styles.stack]}
+            >
+              {banners}
+            </ScrollView>
+          </View>
+          <View
+            style={[styles.bottomArea, { marginTop: framingBox.height, gap, paddingVertical: gap }]}
           >
-            <View style={styles.status}>{status}</View>
-            {summary}
-          </ScrollView>
-          {renderControls({ previewSize, framingBox })}
+            <ScrollView
+              alwaysBounceVertical={false}
+              contentContainerStyle={[styles.sideMargins, styles.stack, styles.statusArea]}
+            >
+              {status}
+              {isShortScreen && isRejected ? null : summary}
+            </ScrollView>
+            {renderControls({ previewSize, framingBox })}
+          </View>
         </View>
-      </View>
-    </GestureDetector>
+      </GestureDetector>
+    </IsCompactContext>
   );
 }
 
@@ -110,5 +119,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   stack: { gap: SPACE.sm },
   bottomArea: { flex: 1 },
   statusArea: { flexGrow: 1, justifyContent: "space-between" },
-  status: { alignItems: "center" },
 }));

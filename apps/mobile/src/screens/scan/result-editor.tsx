@@ -1,4 +1,5 @@
 import { useAppStores } from "@berapa/client/app/app-stores";
+import { logError } from "@berapa/client/diagnostics/log-error";
 import { addEntry } from "@berapa/client/journal/entry-actions";
 import { useSpending } from "@berapa/client/limits/spending";
 import { useConversionContext } from "@berapa/client/rates/conversion-context";
@@ -27,6 +28,11 @@ type ResultEditorProps = {
   onDiscard(): void;
 };
 
+function handleAddError(error: unknown): null {
+  logError("Adding an entry failed", error);
+  return null;
+}
+
 export function ResultEditor({
   initialDraft,
   onAdded,
@@ -44,7 +50,7 @@ export function ResultEditor({
 
   async function handleAdd(): Promise<void> {
     setSaveState({ status: "saving", limits });
-    const entry = await addEntry(stores, createEntryDraft(draft));
+    const entry = await addEntry(stores, createEntryDraft(draft)).catch(handleAddError);
     if (entry === null) {
       setSaveState({ status: "failed" });
       return;

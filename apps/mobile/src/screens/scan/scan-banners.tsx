@@ -8,10 +8,13 @@ import { changeSourceCurrency } from "@berapa/client/settings/settings-actions";
 import { selectLimitAlert } from "@berapa/core/limits/limit-progress";
 import { CurrencySuggestion } from "@berapa/ui/currencies/currency-suggestion";
 import { LimitBanner } from "@berapa/ui/limits/limit-banner";
+import { SPACE } from "@berapa/ui/theme/tokens";
+import { useIsShortScreen } from "@berapa/ui/theme/use-is-short-screen";
 import type { ReactElement } from "react";
 
 export function ScanBanners(): ReactElement {
   const stores = useAppStores();
+  const isShortScreen = useIsShortScreen();
   const suggestion = useCurrencySuggestion();
   const limitAlert = selectLimitAlert(useSpending().limits);
 
@@ -30,7 +33,9 @@ export function ScanBanners(): ReactElement {
           onDismiss={() => dismissCurrencySuggestion(stores)}
         />
       )}
-      {limitAlert && <LimitBanner progress={limitAlert} />}
+      {limitAlert && (
+        <LimitBanner progress={limitAlert} style={isShortScreen && { paddingVertical: SPACE.xs }} />
+      )}
     </>
   );
 }

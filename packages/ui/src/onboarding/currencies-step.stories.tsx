@@ -1,0 +1,23 @@
+import type { Meta, StoryObj } from "@storybook/react-native-web-vite";
+import { fn } from "storybook/test";
+import { STORY_RATE_SET } from "../currencies/story-rate-set";
+import { CurrenciesStep } from "./currencies-step";
+
+const meta = {
+  component: CurrenciesStep,
+  parameters: { isFullScreen: true },
+  args: {
+    homeCurrency: "EUR",
+    sourceCurrency: "IDR",
+    rateSet: STORY_RATE_SET,
+    onHomeCurrencyPress: fn(),
+    onSourceCurrencyPress: fn(),
+    onContinue: fn(),
+  },
+} satisfies Meta<typeof CurrenciesStep>;
+
+export default meta;
+type Story = StoryObj<typeof meta>;
+
+export const Default: Story = {};
+export const RupiahAtHome: Story = { args: { homeCurrency: "IDR", sourceCurrency: "TRY" } };
