@@ -1,6 +1,25 @@
-import { expect, test } from "@playwright/test";
+import { expect, type Page, test } from "@playwright/test";
 import { openApp } from "./support/open-app";
+import { waitUntilIdle } from "./support/scenario";
 import { BASKET_ENTRIES, swipeLeft } from "./support/spending-steps";
+
+const SCROLL_STEP = 700;
+
+function createDailyEntries(dayCount: number) {
+  return Array.from({ length: dayCount }, (_, daysAgo) => ({
+    sourceAmount: "16000",
+    note: `Coffee (${daysAgo} days ago)`,
+    daysAgo,
+  }));
+}
+
+async function scrollToText(page: Page, text: string) {
+  await page.mouse.move(195, 500);
+  while ((await page.getByText(text).count()) === 0) {
+    await page.mouse.wheel(0, SCROLL_STEP);
+    await waitUntilIdle(page);
+  }
+}
 
 test("a swipe reveals Delete, which removes the entry from the total", async ({ page }) => {
   await openApp(page, { url: "/total", entries: BASKET_ENTRIES });
@@ -12,26 +31,27 @@ test("a swipe reveals Delete, which removes the entry from the total", async ({ 
   await expect(page.getByRole("button", { name: "Sarong" })).toHaveCount(0);
 });
 
-test("a row that is recycled after a deletion is not swiped open", async ({ page }) => {
-  const entries = Array.from({ length: 40 }, (_, index) => ({
-    sourceAmount: "16000",
-    note: `Item ${index}`,
-  }));
-  await openApp(page, { url: "/total", entries });
+test("a swiped row is closed when the list recycles it", async ({ page }) => {
+  await openApp(page, { url: "/total", entries: createDailyEntries(80) });
+  await swipeLeft(page.getByRole("button", { name: "(0 days ago)" }));
 
-  await swipeLeft(page.getByRole("button", { name: "Item 39" }));
-  await page.getByRole("button", { name: "Delete" }).click();
-  await page.getByText("39 entries").waitFor();
+  await scrollToText(page, "(45 days ago)");
 
-  const rows = page.getByRole("button", { name: "Item" });
-  await expect
-    .poll(() =>
-      rows.evaluateAll((elements) => [
-        ...new Set(elements.map((row) => row.getBoundingClientRect().x)),
-      ]),
-    )
-    .toEqual([21]);
+  const rowOffsets = await page
+    .getByRole("button", { name: "days ago" })
+    .evaluateAll((rows) => rows.map((row) => row.getBoundingClientRect().x));
+  expect(new Set(rowOffsets).size).toBe(1);
 });
+
+for (const url of ["/total", "/journal"]) {
+  test(`${url} loads entries beyond the first batch on scroll`, async ({ page }) => {
+    await openApp(page, { url, isPro: true, entries: createDailyEntries(365) });
+
+    await scrollToText(page, "(80 days ago)");
+
+    await expect(page.getByText("(80 days ago)")).toBeVisible();
+  });
+}
 
 test("a tap on a bar selects its day", async ({ page }) => {
   const entries = [{ sourceAmount: "32000", daysAgo: 5 }, { sourceAmount: "160000" }];

@@ -25,4 +25,6 @@ export function CompactTotal({ totals, ...appearance }: CompactTotalProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ total: { maxWidth: "50%", alignItems: "flex-end" } });
+const styles = StyleSheet.create({
+  total: { maxWidth: "100%", flexShrink: 1, marginLeft: "auto", alignItems: "flex-end" },
+});

@@ -1,4 +1,4 @@
-import { addDays, type DateRange } from "@berapa/core/calendar/local-date";
+import { addDays, type DateRange, getMonth } from "@berapa/core/calendar/local-date";
 import { useMemo } from "react";
 import { useFormatters } from "../i18n/use-formatters";
 import { useTranslate } from "../i18n/use-translate";
@@ -9,12 +9,16 @@ export type DateLabels = {
   getDayHeading(date: string): string;
   /** "Today", "Yesterday" or "30 Dec" */
   getShortLabel(date: string): string;
-  /** "4 – 10 January" */
+  /** "4 – 10 January" or "21 – 27 Dec 2026" */
   getRangeLabel(dateRange: DateRange): string;
 };
 
 function getYear(date: string): string {
   return date.slice(0, "YYYY".length);
+}
+
+function getDayOfMonth(date: string): number {
+  return Number(date.slice("YYYY-MM-".length));
 }
 
 export function useDateLabels(today: string): DateLabels {
@@ -33,8 +37,15 @@ export function useDateLabels(today: string): DateLabels {
   }
 
   function getRangeLabel({ startDate, endDate }: DateRange): string {
-    const label = formatDateRange(startDate, endDate);
-    return getYear(endDate) === getYear(today) ? label : `${label} ${getYear(endDate)}`;
+    if (getYear(endDate) === getYear(today)) {
+      return formatDateRange(startDate, endDate);
+    }
+    if (startDate === endDate) {
+      return formatDate(endDate);
+    }
+    const isWithinMonth = getMonth(startDate) === getMonth(endDate);
+    const startLabel = isWithinMonth ? getDayOfMonth(startDate) : formatShortDate(startDate);
+    return `${startLabel} – ${formatDate(endDate)}`;
   }
 
   return {

@@ -20,7 +20,7 @@ export function SessionHeader({
 }: SessionHeaderProps): ReactElement {
   const t = useTranslate();
   const labels = useSessionLabels(journalSession, today);
-  const menuButton = { icon: DotsThreeIcon, label: t("common.moreActions") };
+  const menuButton = { icon: DotsThreeIcon, iconSize: 26, label: t("common.moreActions") };
   return (
     <ScreenHeader
       {...labels}

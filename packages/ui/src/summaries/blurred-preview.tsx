@@ -38,6 +38,8 @@ export function BlurredPreview({ period }: { period: SummaryPeriod }): ReactElem
         <Svg width={canvasWidth} height={CANVAS_HEIGHT} style={styles.drawing}>
           <Defs>
             <Filter id="blur">
+              {/* Two passes blur beyond the radius cap of Android. */}
+              <FeGaussianBlur stdDeviation={BLUR_DEVIATION} />
               <FeGaussianBlur stdDeviation={BLUR_DEVIATION} />
             </Filter>
           </Defs>

@@ -75,6 +75,12 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   details: { flex: 1, gap: 6 },
-  labels: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
+  labels: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    alignItems: "center",
+    columnGap: 6,
+  },
   percent: { flexGrow: 1, paddingTop: SPACE.xxs },
 });

@@ -12,17 +12,17 @@ function listBarHeights(layout) {
 
 describe("calculateChartLayout", () => {
   it("scales the bars to the largest day", () => {
-    expect(listBarHeights(createLayout(["10", "20"]))).toEqual([63, 126]);
+    expect(listBarHeights(createLayout(["10", "20"]))).toEqual([56, 112]);
   });
 
   it("scales the bars to a limit line above them", () => {
-    expect(listBarHeights(createLayout(["10", "20"], "40"))).toEqual([31.5, 63]);
+    expect(listBarHeights(createLayout(["10", "20"], "40"))).toEqual([28, 56]);
   });
 
   it("puts the limit line at the top of a bar of the same amount", () => {
     const layout = createLayout(["10", "20"], "10");
 
-    expect([layout.limitLineY, layout.bars[0].topY]).toEqual([69, 69]);
+    expect([layout.limitLineY, layout.bars[0].topY]).toEqual([64, 64]);
   });
 
   it("gives the minimum height to every bar when all amounts are zero", () => {

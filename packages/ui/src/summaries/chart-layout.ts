@@ -1,9 +1,9 @@
 import type { DaySpending, PeriodSummary } from "@berapa/core/summaries/period-summary";
 
-export const PLOT_HEIGHT = 132;
+export const PLOT_HEIGHT = 120;
 
 /** Leaves room for the connector between the tallest bar and its callout. */
-const MAX_BAR_HEIGHT = 126;
+const MAX_BAR_HEIGHT = 112;
 /** Keeps a day with no or little spending visible. */
 const MIN_BAR_HEIGHT = 2;
 const BAR_WIDTH_RATIO = 0.72;

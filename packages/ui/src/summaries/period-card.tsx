@@ -68,7 +68,7 @@ export function PeriodCard({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: SPACE.xs },
+  card: { paddingTop: SPACE.xs, paddingBottom: SPACE.cardGap },
   header: { flexDirection: "row", alignItems: "center", marginRight: -SPACE.lg },
   title: { flex: 1 },
 });

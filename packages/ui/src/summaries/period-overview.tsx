@@ -58,7 +58,7 @@ export function PeriodOverview({ summary, today }: PeriodOverviewProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  caption: { marginBottom: SPACE.md },
-  legend: { flexDirection: "row", alignItems: "center", gap: SPACE.sm, marginTop: SPACE.sm },
+  caption: { marginBottom: SPACE.sm },
+  legend: { flexDirection: "row", alignItems: "center", gap: SPACE.sm, marginTop: SPACE.xs },
   legendLabel: { flex: 1 },
 });

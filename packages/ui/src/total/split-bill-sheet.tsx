@@ -17,6 +17,12 @@ import { Stepper } from "../primitives/stepper";
 import { Sheet } from "../shell/sheet";
 import { SPACE } from "../theme/tokens";
 
+/** The amount due at the till, then the home amount if that is in another currency. */
+function listShareAmounts({ source, home }: BillShare): Money[] {
+  const amounts = source?.currencyCode === home?.currencyCode ? [source] : [source, home];
+  return amounts.filter((money) => money !== null);
+}
+
 type SplitBillSheetProps = { totals: EntryTotals; billTotal: Money; onClose(): void };
 
 export function SplitBillSheet({ totals, billTotal, onClose }: SplitBillSheetProps): ReactElement {
@@ -25,12 +31,19 @@ export function SplitBillSheet({ totals, billTotal, onClose }: SplitBillSheetPro
   const [personCount, setPersonCount] = useState(MIN_PERSON_COUNT);
   const shares = splitBill(totals, personCount);
   const amount = formatAmountWithCode(billTotal.amount, billTotal.currencyCode);
+  const shareAnnouncements = shares.map((share) => {
+    const amounts = listShareAmounts(share).map((money) =>
+      formatAmountWithCode(money.amount, money.currencyCode),
+    );
+    return `${t("total.split.share", { count: share.personCount })} ${amounts.join(", ")}`;
+  });
 
   return (
     <Sheet
       isOpen
       title={t("total.split.title")}
       subtitle={t("total.split.subtitle", { amount })}
+      announcement={shareAnnouncements.join(". ")}
       hasCloseButton
       onClose={onClose}
       // In the footer, the stepper keeps its position when the number of shares changes.
@@ -61,19 +74,16 @@ type ShareRowProps = { share: BillShare; isEqualSplit: boolean };
 
 function ShareRow({ share, isEqualSplit }: ShareRowProps): ReactElement {
   const t = useTranslate();
-  const { personCount, source, home } = share;
-  const amountDue = source ?? home;
+  const [amountDue, homeAmount] = listShareAmounts(share);
   return (
     <View accessible style={styles.share}>
       <AppText variant="label" color="textSecondary">
         {isEqualSplit
           ? t("total.split.equalShare")
-          : t("total.split.share", { count: personCount })}
+          : t("total.split.share", { count: share.personCount })}
       </AppText>
       {amountDue && <MoneyText {...amountDue} size={isEqualSplit ? "total" : "title"} />}
-      {home && home.currencyCode !== amountDue?.currencyCode && (
-        <MoneyText {...home} weight="medium" color="textSecondary" />
-      )}
+      {homeAmount && <MoneyText {...homeAmount} weight="medium" color="textSecondary" />}
     </View>
   );
 }

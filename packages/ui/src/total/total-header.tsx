@@ -33,6 +33,7 @@ export function TotalHeader({
       subtitle={`${t("total.started", { start })} · ${t("common.entryCount", { count: entryCount })}`}
       action={{
         icon: DotsThreeIcon,
+        iconSize: 26,
         iconWeight: "bold",
         label: t("common.moreActions"),
         onPress: onOpenMenu,

@@ -97,6 +97,16 @@ describe("sessions", () => {
     expect(queryAmounts()).toHaveLength(0);
   });
 
+  it.each([
+    [[10], "30 Dec 2026 · 1 entry"],
+    [[12, 10], "28 – 30 Dec 2026 · 2 entries"],
+    [[40, 10], "30 Nov – 30 Dec 2026 · 2 entries"],
+  ])("labels a session with entries %j days ago as %j", async (dayCounts, expectedLabel) => {
+    await renderSessions(dayCounts.map((daysAgo) => ({ ...LOCKED_ENTRY, daysAgo })));
+
+    expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+  });
+
   it("leads from a locked session to the Paywall", async () => {
     const { user, getPathname } = await renderSessions([LOCKED_ENTRY]);
 

@@ -98,7 +98,7 @@ describe("chart", () => {
     await renderSummaries({ settings: { weeklyLimit: "70" } });
 
     expect(getChart()).toHaveAccessibilityValue({
-      text: "Sat 9 January: 18.00 USD, over the limit",
+      text: "Sat 9 January: 18.00\u00a0USD, over the limit",
     });
   });
 
@@ -107,7 +107,7 @@ describe("chart", () => {
 
     await performAccessibilityAction(getChart(), "decrement");
 
-    expect(getChart()).toHaveAccessibilityValue({ text: "Fri 8 January: 6.00 USD" });
+    expect(getChart()).toHaveAccessibilityValue({ text: "Fri 8 January: 6.00\u00a0USD" });
   });
 
   it("draws the daily limit when the week has none", async () => {

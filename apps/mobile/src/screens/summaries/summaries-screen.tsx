@@ -23,7 +23,7 @@ export function SummariesScreen(): ReactElement {
       header={
         <>
           <ScreenHeader title={t("common.tabs.summaries")} subtitle={t("summaries.subtitle")} />
-          <SegmentedControl
+          <SegmentedControl<SummaryPeriod>
             label={t("summaries.period")}
             options={SUMMARY_PERIODS.map((value) => ({
               value,

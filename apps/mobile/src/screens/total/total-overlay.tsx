@@ -1,19 +1,17 @@
 import { useAppStores } from "@berapa/client/app/app-stores";
-import { addEntry } from "@berapa/client/journal/entry-actions";
 import { clearOpenSession, startNewSession } from "@berapa/client/journal/session-actions";
 import { getSurchargeBase } from "@berapa/core/bill/surcharge";
 import type { Category } from "@berapa/core/entries/category";
 import type { EntryTotals } from "@berapa/core/entries/entry-totals";
-import type { Money } from "@berapa/core/money/money";
 import { useTranslate } from "@berapa/ui/i18n/use-translate";
 import { SessionNameSheet } from "@berapa/ui/journal/session-name-sheet";
 import { ConfirmDialog } from "@berapa/ui/states/confirm-dialog";
 import { useToast } from "@berapa/ui/states/toast-provider";
 import { type SessionAction, SessionMenu } from "@berapa/ui/total/session-menu";
 import { SplitBillSheet } from "@berapa/ui/total/split-bill-sheet";
-import { SurchargeSheet, type SurchargeSheetProps } from "@berapa/ui/total/surcharge-sheet";
-import { type ReactElement, type ReactNode, useState } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useOfferUndo } from "../entries/use-offer-undo";
+import { AddSurchargeSheet } from "./add-surcharge-sheet";
 
 export type TotalOverlayName = "menu" | SessionAction;
 
@@ -62,33 +60,6 @@ export function TotalOverlay({
     case "clear":
       return <ClearSessionDialog entryCount={totals.entryCount} onClose={closeOverlay} />;
   }
-}
-
-type AddSurchargeSheetProps = Omit<SurchargeSheetProps, "onSubmit"> & { category: Category };
-
-function AddSurchargeSheet({ category, ...sheetProps }: AddSurchargeSheetProps): ReactElement {
-  const stores = useAppStores();
-  // One ID per opening, so that a double tap saves one entry.
-  const [entryId] = useState(() => stores.services.createUuid());
-
-  async function handleSubmit({ amount, currencyCode }: Money, note: string): Promise<void> {
-    const savedEntry = await addEntry(stores, {
-      id: entryId,
-      sourceAmount: amount,
-      sourceCurrency: currencyCode,
-      quantity: 1,
-      category,
-      note,
-      rawText: "",
-      edited: false,
-    });
-    if (savedEntry !== null) {
-      stores.services.haptics.playFeedback("entryAdded");
-      sheetProps.onClose();
-    }
-  }
-
-  return <SurchargeSheet {...sheetProps} onSubmit={handleSubmit} />;
 }
 
 function NewSessionSheet({ onClose }: { onClose(): void }): ReactElement {

@@ -112,7 +112,7 @@ describe("Clear", () => {
 });
 
 describe("New session", () => {
-  const NAME_LABEL = "Name for this session (optional)";
+  const NAME_LABEL = "Name the session you are closing (optional)";
 
   async function typeSessionName(name) {
     const app = await renderTotal();

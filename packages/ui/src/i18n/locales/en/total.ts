@@ -7,7 +7,7 @@ export const total = {
   newSession: {
     title: "New session",
     subtitle: "This one closes and stays in your Journal",
-    nameLabel: "Name for this session (optional)",
+    nameLabel: "Name the session you are closing (optional)",
     submit: "Start new session",
     done: "Session saved to your Journal",
   },

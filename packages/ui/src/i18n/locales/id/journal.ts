@@ -22,6 +22,7 @@ export const journal: Translation<typeof english> = {
     close: "Tutup pencarian",
     placeholder: "Catatan, sesi, kategori, nominal",
     matchCount_other: "{{count}} hasil",
+    searching: "Mencari…",
     noMatchTitle: "Tidak ada entri yang cocok",
     noMatchMessage: "Coba kata dari catatan, nama sesi, kategori, atau nominal.",
     lockedTitle: "Hari yang lebih lama tidak dicari",
@@ -45,7 +46,7 @@ export const journal: Translation<typeof english> = {
     lockedTitle: "Sesi ini lebih dari seminggu lalu",
     lockedMessage: "Entrinya tersimpan di ponsel ini. Buka dengan Pro.",
     missingTitle: "Sesi ini kosong",
-    missingMessage: "Sesi atau entrinya mungkin sudah dihapus.",
+    missingMessage: "Entrinya mungkin sudah dihapus.",
     openJournal: "Kembali ke Jurnal",
   },
 };

@@ -10,7 +10,7 @@ export const total: Translation<typeof english> = {
   newSession: {
     title: "Sesi baru",
     subtitle: "Sesi ini ditutup dan tetap ada di Jurnal",
-    nameLabel: "Nama untuk sesi ini (opsional)",
+    nameLabel: "Nama sesi yang ditutup (opsional)",
     submit: "Mulai sesi baru",
     done: "Sesi disimpan di Jurnal",
   },

@@ -22,6 +22,7 @@ export const journal: Translation<typeof english> = {
     close: "ปิดการค้นหา",
     placeholder: "โน้ต รอบ หมวดหมู่ จำนวนเงิน",
     matchCount_other: "พบ {{count}} รายการ",
+    searching: "กำลังค้นหา…",
     noMatchTitle: "ไม่พบรายการที่ตรงกัน",
     noMatchMessage: "ลองใช้คำในโน้ต ชื่อรอบ หมวดหมู่ หรือจำนวนเงิน",
     lockedTitle: "ไม่ได้ค้นหาในวันที่เก่ากว่า",
@@ -45,7 +46,7 @@ export const journal: Translation<typeof english> = {
     lockedTitle: "รอบนี้เก่ากว่าหนึ่งสัปดาห์",
     lockedMessage: "รายการยังเก็บอยู่ในเครื่องนี้ เปิดดูได้ด้วย Pro",
     missingTitle: "ไม่มีรายการในรอบนี้",
-    missingMessage: "รอบหรือรายการอาจถูกลบไปแล้ว",
+    missingMessage: "รายการอาจถูกลบไปแล้ว",
     openJournal: "กลับไปที่บันทึก",
   },
 };

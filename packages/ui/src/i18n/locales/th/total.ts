@@ -10,7 +10,7 @@ export const total: Translation<typeof english> = {
   newSession: {
     title: "รอบใหม่",
     subtitle: "รอบนี้จะปิดและเก็บไว้ในบันทึก",
-    nameLabel: "ชื่อของรอบนี้ (ไม่บังคับ)",
+    nameLabel: "ชื่อของรอบที่จะปิด (ไม่บังคับ)",
     submit: "เริ่มรอบใหม่",
     done: "เก็บรอบไว้ในบันทึกแล้ว",
   },

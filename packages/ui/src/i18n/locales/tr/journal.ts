@@ -24,6 +24,7 @@ export const journal: Translation<typeof english> = {
     placeholder: "Not, oturum, kategori, tutar",
     matchCount_one: "{{count}} sonuç",
     matchCount_other: "{{count}} sonuç",
+    searching: "Aranıyor…",
     noMatchTitle: "Eşleşen kayıt yok",
     noMatchMessage: "Nottan bir sözcük, oturum adı, kategori ya da tutar deneyin.",
     lockedTitle: "Eski günlerde arama yapılmaz",
@@ -48,7 +49,7 @@ export const journal: Translation<typeof english> = {
     lockedTitle: "Bu oturum bir haftadan eski",
     lockedMessage: "Kayıtları bu telefonda saklı. Pro ile açabilirsiniz.",
     missingTitle: "Bu oturumda kayıt yok",
-    missingMessage: "Oturum ya da kayıtları silinmiş olabilir.",
+    missingMessage: "Kayıtları silinmiş olabilir.",
     openJournal: "Günlük’e dön",
   },
 };

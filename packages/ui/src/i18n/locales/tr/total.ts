@@ -10,7 +10,7 @@ export const total: Translation<typeof english> = {
   newSession: {
     title: "Yeni oturum",
     subtitle: "Bu oturum kapanır ve Günlük’te kalır",
-    nameLabel: "Bu oturumun adı (isteğe bağlı)",
+    nameLabel: "Kapanan oturumun adı (isteğe bağlı)",
     submit: "Yeni oturum başlat",
     done: "Oturum Günlük’e kaydedildi",
   },
