@@ -1,4 +1,5 @@
 import { addDays } from "@berapa/core/calendar/local-date";
+import type { LocalTimestamp } from "@berapa/core/calendar/local-timestamp";
 import { DEFAULT_CATEGORY } from "@berapa/core/entries/category";
 import { createEntry, type EntryDraft } from "@berapa/core/entries/create-entry";
 import type { Entry } from "@berapa/core/entries/entry";
@@ -35,7 +36,7 @@ export function getSeedSessionId(sessionIndex: number): string {
 
 export function createSeedRecords(
   seedEntries: SeedEntry[],
-  today: string,
+  { localDate: today, instant: currentInstant }: LocalTimestamp,
   context: SeedContext,
 ): SeedRecords {
   let openSession = createOpenSession(getSeedSessionId(0), `${today}T00:00:00.000Z`);
@@ -57,7 +58,9 @@ export function createSeedRecords(
   const entries = seedEntries.map(
     ({ daysAgo = 0, localTime = "09:00", sessionName, ...fields }, index) => {
       const localDate = addDays(today, -daysAgo);
-      const instant = `${localDate}T${localTime}:00.000Z`;
+      // Never in the future, so that an entry added after seeding is the newest.
+      const seedInstant = `${localDate}T${localTime}:00.000Z`;
+      const instant = seedInstant < currentInstant ? seedInstant : currentInstant;
       const draft: EntryDraft = {
         id: createSeedId("e", index),
         sourceCurrency: context.sourceCurrency,

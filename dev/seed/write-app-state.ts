@@ -1,6 +1,6 @@
 import type { AppServices } from "@berapa/client/app/app-services";
 import type { KeyValueStorage } from "@berapa/client/storage/key-value-storage";
-import { appendItems } from "@berapa/client/storage/pages";
+import { splitIntoPages } from "@berapa/client/storage/pages";
 import { createRecordChange } from "@berapa/client/storage/records";
 import {
   getMonthKeyPrefix,
@@ -39,8 +39,8 @@ export type SeedState = {
   lastTimeZone?: string;
 };
 
-function listPages(keyPrefix: string, items: unknown[]): StorageChange[] {
-  return listPageChanges(keyPrefix, [], appendItems([], items));
+function listPageWrites(keyPrefix: string, items: unknown[]): StorageChange[] {
+  return listPageChanges(keyPrefix, [], splitIntoPages(items));
 }
 
 export async function eraseAppState(storage: KeyValueStorage): Promise<void> {
@@ -53,12 +53,13 @@ export async function writeAppState(
   { storage, clock }: Pick<AppServices, "storage" | "clock">,
   state: SeedState,
 ): Promise<void> {
-  const { instant, localDate } = readCurrentTime(clock);
+  const currentTime = readCurrentTime(clock);
+  const { instant, localDate } = currentTime;
   const settings = { ...DEFAULT_SEED_SETTINGS, ...state.settings };
   const rateSet = state.rateSet === undefined ? createFixedRateSet(instant) : state.rateSet;
   const { entries, openSession, closedSessions } = createSeedRecords(
     state.entries ?? [],
-    localDate,
+    currentTime,
     { ...settings, rateSet },
   );
   const entriesByMonth = groupEntries(entries, (entry) => getMonth(entry.localDate));
@@ -73,9 +74,9 @@ export async function writeAppState(
     createRecordChange(STORAGE_KEYS.entitlement, state.entitlement ?? null),
     createRecordChange(STORAGE_KEYS.lastTimeZone, state.lastTimeZone ?? null),
     createRecordChange(STORAGE_KEYS.openSession, openSession),
-    ...listPages(SESSIONS_KEY_PREFIX, closedSessions),
+    ...listPageWrites(SESSIONS_KEY_PREFIX, closedSessions),
     ...[...entriesByMonth].flatMap(([month, monthEntries]) =>
-      listPages(getMonthKeyPrefix(month), monthEntries),
+      listPageWrites(getMonthKeyPrefix(month), monthEntries),
     ),
   ];
 

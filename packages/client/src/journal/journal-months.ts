@@ -36,11 +36,10 @@ async function recalculateMonth(stores: AppStores, month: string): Promise<Journ
     loadedMonth?.pages ?? (await readPages(database, keyPrefix, compiledEntrySchema));
   const pages = mapItems(storedPages, createEntryRecalculator(stores));
   const changes = listPageChanges(keyPrefix, storedPages, pages);
-  if (changes.length > 0) {
-    database.writeInBackground(changes);
-  } else if (loadedMonth !== undefined) {
+  if (loadedMonth !== undefined && changes.length === 0) {
     return loadedMonth;
   }
+  changes.forEach(database.commitInBackground);
   const journalMonth = createJournalMonth(month, pages);
   journal.setState(({ loadedMonths, revision }) => ({
     loadedMonths: { ...loadedMonths, [month]: journalMonth },

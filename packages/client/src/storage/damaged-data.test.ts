@@ -1,6 +1,7 @@
 import { createTestDraft } from "@berapa/test/support/create-test-entry";
 import {
   createSeededServices,
+  createTestStores,
   loadEntries,
   loadTestStores,
   restartStores,
@@ -74,6 +75,22 @@ describe("a corrupt month on a full disk", () => {
     services.storage.setWriteFailure(true);
     await waitForQueuedWrites(await loadTestStores(services));
     expect(services.storage.values.get(PAGE_KEY)).toBe("[{");
+  });
+});
+
+describe("a corrupt transaction record", () => {
+  it("is shared without rawText", async () => {
+    const stores = await createTestStores();
+    const { storage, files } = stores.services;
+    storage.failAfterWrites(1);
+    await addEntry(stores, createTestDraft({ rawText: "Rp 16.000" }));
+    storage.values.set(
+      "berapa/transaction",
+      truncateValue(storage.values.get("berapa/transaction")),
+    );
+    await shareDamagedData(await restartStores(stores));
+    expect(files.sharedFiles[0].text).toContain("16000");
+    expect(files.sharedFiles[0].text).not.toContain("Rp 16.000");
   });
 });
 

@@ -1,9 +1,10 @@
-import { QUARANTINE_KEY_PREFIX, STORAGE_KEYS } from "./storage-keys";
+import { QUARANTINE_KEY_PREFIX } from "./storage-keys";
 import { runWithUserRetry, type StorageStatusStore, WriteCancelledError } from "./storage-status";
 import { createTaskQueue, type RunExclusive } from "./task-queue";
+import { createTransactionChange, END_TRANSACTION } from "./transaction";
 import type { StorageChange, WriteBuffer } from "./write-buffer";
 
-/** `readValue` and `commitChanges` must be called inside `runExclusive`. */
+/** `readValue`, `commitChanges` and `commitInBackground` must be called inside `runExclusive`. */
 export type Database = {
   runExclusive: RunExclusive;
   listKeys(prefix: string): string[];
@@ -11,13 +12,13 @@ export type Database = {
   readValue(key: string): Promise<string | null>;
   /** Atomic, and durable once resolved. Rejects with `WriteCancelledError`. */
   commitChanges(changes: StorageChange[]): Promise<void>;
-  /** For values that can be derived again. A failure is retried, and shown, by the next commit. */
+  /** For a change that can be derived again. Its key keeps either the old or the new value. */
+  commitInBackground(change: StorageChange): void;
+  /** Not atomic. A failure is retried, and shown, by the next `commitChanges`. */
   writeInBackground(changes: StorageChange[]): void;
   /** Keeps a copy of an invalid `value`. The copy is written before any later change to `key`. */
   quarantineValue(key: string, value: string): void;
 };
-
-export const END_TRANSACTION: StorageChange = { key: STORAGE_KEYS.transaction, value: null };
 
 export function createDatabase(buffer: WriteBuffer, statusStore: StorageStatusStore): Database {
   const runExclusive = createTaskQueue();
@@ -27,10 +28,10 @@ export function createDatabase(buffer: WriteBuffer, statusStore: StorageStatusSt
     await buffer.flushChanges().catch(() => undefined);
   }
 
-  /** Writing the transaction record is the commit; `openDatabase` replays an unfinished one. */
+  /** Writing the transaction record is the commit. */
   async function commitTransaction(changes: StorageChange[]): Promise<void> {
     try {
-      await buffer.writeThrough({ key: STORAGE_KEYS.transaction, value: JSON.stringify(changes) });
+      await buffer.writeThrough(createTransactionChange(changes));
     } catch (error) {
       // A write that reported failure may have persisted, and must not be replayed over newer data.
       buffer.bufferChanges([END_TRANSACTION]);
@@ -41,18 +42,18 @@ export function createDatabase(buffer: WriteBuffer, statusStore: StorageStatusSt
   }
 
   async function commitChanges(changes: StorageChange[]): Promise<void> {
-    const [firstChange] = changes;
-    if (firstChange === undefined) {
-      return;
+    if (changes.length > 0) {
+      await runWithUserRetry(statusStore, "write", () => commitTransaction(changes));
     }
-    await runWithUserRetry(statusStore, "write", () =>
-      changes.length === 1 ? buffer.writeThrough(firstChange) : commitTransaction(changes),
-    );
   }
 
   function writeInBackground(changes: StorageChange[]): void {
     buffer.bufferChanges(changes);
     void runExclusive(tryFlushChanges);
+  }
+
+  function commitInBackground(change: StorageChange): void {
+    writeInBackground([createTransactionChange([change]), change, END_TRANSACTION]);
   }
 
   function quarantineValue(key: string, value: string): void {
@@ -66,6 +67,7 @@ export function createDatabase(buffer: WriteBuffer, statusStore: StorageStatusSt
     listKeys: buffer.listKeys,
     readValue: (key) => runWithUserRetry(statusStore, "read", () => buffer.readValue(key)),
     commitChanges,
+    commitInBackground,
     writeInBackground,
     quarantineValue,
   };

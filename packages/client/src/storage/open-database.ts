@@ -1,12 +1,10 @@
-import { z } from "zod";
-import { createDatabase, type Database, END_TRANSACTION } from "./database";
+import { createDatabase, type Database } from "./database";
 import type { KeyValueStorage } from "./key-value-storage";
 import { readRecord } from "./records";
 import { STORAGE_FORMAT_VERSION, STORAGE_KEYS } from "./storage-keys";
 import { runWithUserRetry, type StorageStatusStore } from "./storage-status";
+import { END_TRANSACTION, transactionSchema } from "./transaction";
 import { createWriteBuffer } from "./write-buffer";
-
-const transactionSchema = z.array(z.object({ key: z.string(), value: z.string().nullable() }));
 
 /** Resolves with null, and changes nothing, when a newer release wrote the stored data. */
 export async function openDatabase(

@@ -1,26 +1,27 @@
 /** Bounds the size of one stored value, and so the bytes written for one change. */
-export const MAX_PAGE_LENGTH = 100;
+const MAX_PAGE_LENGTH = 100;
 
 type Identified = { id: string };
 
 /** A list split into pages. Every function here returns an unchanged page as the same array. */
 export type Pages<Item> = Item[][];
 
+export function splitIntoPages<Item>(items: Item[]): Pages<Item> {
+  const pageCount = Math.ceil(items.length / MAX_PAGE_LENGTH);
+  return Array.from({ length: pageCount }, (_, index) =>
+    items.slice(index * MAX_PAGE_LENGTH, (index + 1) * MAX_PAGE_LENGTH),
+  );
+}
+
 export function appendItems<Item>(pages: Pages<Item>, items: Item[]): Pages<Item> {
   if (items.length === 0) {
     return pages;
   }
-  const lastPage = pages.at(-1) ?? [];
-  const freeLength = MAX_PAGE_LENGTH - Math.min(lastPage.length, MAX_PAGE_LENGTH);
-  const fittingItems = items.slice(0, freeLength);
-  const nextPages = [
-    ...pages.slice(0, -1),
-    fittingItems.length === 0 ? lastPage : [...lastPage, ...fittingItems],
-  ];
-  for (let startIndex = freeLength; startIndex < items.length; startIndex += MAX_PAGE_LENGTH) {
-    nextPages.push(items.slice(startIndex, startIndex + MAX_PAGE_LENGTH));
+  const lastPage = pages.at(-1);
+  if (lastPage === undefined || lastPage.length >= MAX_PAGE_LENGTH) {
+    return [...pages, ...splitIntoPages(items)];
   }
-  return nextPages;
+  return [...pages.slice(0, -1), ...splitIntoPages([...lastPage, ...items])];
 }
 
 export function mapItems<Item>(pages: Pages<Item>, mapItem: (item: Item) => Item): Pages<Item> {
