@@ -1,4 +1,5 @@
 import { entrySchema } from "@berapa/core/entries/entry";
+import { applyStoredTerms } from "@berapa/core/entries/recalculate-entry";
 import { sessionSchema } from "@berapa/core/sessions/session";
 import { settingsSchema } from "@berapa/core/settings/settings";
 import { z } from "zod";
@@ -27,10 +28,11 @@ export const backupBodySchema = z.object({
   entries: z.array(z.unknown()),
 });
 
+/** The converted amounts are derived again, so that they agree with a price edited in the file. */
 export const backupEntrySchema = entrySchema
   .omit({ rawText: true })
   .extend({ createdAt: instantSchema })
-  .transform((entry) => ({ ...entry, rawText: "" }));
+  .transform((entry) => applyStoredTerms({ ...entry, rawText: "" }));
 
 export const backupSessionSchema = sessionSchema
   .omit({ dateRange: true })

@@ -2,7 +2,7 @@ import type { Entry } from "@berapa/core/entries/entry";
 import { closeSession, type Session } from "@berapa/core/sessions/session";
 import type { Settings } from "@berapa/core/settings/settings";
 import { type ZodType, z } from "zod";
-import { appendItems } from "../storage/pages";
+import { splitIntoPages } from "../storage/pages";
 import { parseJson } from "../storage/parse-json";
 import { type ProgressListener, visitInTimeSlices } from "../time/time-slicing";
 import {
@@ -14,7 +14,7 @@ import {
   backupSessionSchema,
 } from "./backup-format";
 
-/** `sessions` are closed. */
+/** `sessions` are closed, and no ID is repeated. */
 export type Backup = {
   createdAt: string;
   settings: Settings;
@@ -59,21 +59,25 @@ function parseField<Value>(
   return result.data;
 }
 
-async function parseItems<Item>(
+/** Of the items that repeat an ID, as in a merged file, the first is kept. */
+async function parseItems<Item extends { id: string }>(
   schema: ZodType<Item>,
   jsonItems: unknown[],
   fieldName: string,
   onProgress?: ProgressListener,
 ): Promise<Item[]> {
   const compiledSchema = z.compile(schema);
-  const items: Item[] = [];
-  function parseBatch(batch: unknown[]): void {
-    for (const jsonItem of batch) {
-      items.push(parseField(compiledSchema, jsonItem, [fieldName, items.length]));
+  const itemsById = new Map<string, Item>();
+  function parseBatch(indices: number[]): void {
+    for (const index of indices) {
+      const item = parseField(compiledSchema, jsonItems[index], [fieldName, index]);
+      if (!itemsById.has(item.id)) {
+        itemsById.set(item.id, item);
+      }
     }
   }
-  await visitInTimeSlices(appendItems([], jsonItems), parseBatch, { onProgress });
-  return items;
+  await visitInTimeSlices(splitIntoPages([...jsonItems.keys()]), parseBatch, { onProgress });
+  return [...itemsById.values()];
 }
 
 /** Validates the whole of `fileText`. Rejects with `BackupRefusedError`. */

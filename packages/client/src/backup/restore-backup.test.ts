@@ -5,6 +5,7 @@ import {
   loadEntries,
   loadTestStores,
   prepareRestoreFromText,
+  restartStores,
   restoreFromText,
 } from "@berapa/test/support/test-stores";
 import { beforeEach, describe, expect, it, vi } from "vitest";
@@ -127,6 +128,30 @@ describe("restoring on the phone that made the backup", () => {
     const { plan } = await prepareRestoreFromText(sourceStores, backupText);
     expect(plan).toMatchObject({ entries: [entry], sessions: [], existingEntryCount: 1 });
   });
+
+  it("brings back a corrupt session over the entries that the phone still has", async () => {
+    sourceStores.services.storage.values.set("berapa/sessions/0", "[{");
+    const stores = await restartStores(sourceStores);
+    await restoreFromText(stores, backupText);
+    const [session] = (await loadSessionsById(stores)).values();
+    expect(session).toMatchObject({
+      name: "Kadıköy ตลาด",
+      dateRange: { startDate: "2026-11-10", endDate: "2026-11-10" },
+    });
+  });
+});
+
+describe("restoring an edited file", () => {
+  it.each([
+    ["sourceAmount", "60000", "3.00"],
+    ["quantity", 2, "4.00"],
+    ["sourceCurrency", "THB", "1000.00"],
+  ])("converts an entry whose %s was changed to %s", async (fieldName, value, expected) => {
+    const backup = JSON.parse(backupText);
+    backup.entries[1][fieldName] = value;
+    await restoreFromText(targetStores, JSON.stringify(backup));
+    expect((await loadEntries(targetStores))[0].homeAmount).toBe(expected);
+  });
 });
 
 describe("prepareRestore", () => {
@@ -153,7 +178,10 @@ describe("prepareRestore", () => {
   it("plans one entry for an ID that the file repeats", async () => {
     const backup = JSON.parse(backupText);
     const text = JSON.stringify({ ...backup, entries: [backup.entries[0], backup.entries[0]] });
-    expect((await prepareRestoreFromText(targetStores, text)).plan.entries).toHaveLength(1);
+    expect((await prepareRestoreFromText(targetStores, text)).plan).toMatchObject({
+      entries: [{ sourceAmount: "20000" }],
+      existingEntryCount: 0,
+    });
   });
 
   it.each([

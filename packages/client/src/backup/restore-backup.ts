@@ -1,9 +1,10 @@
+import type { Entry } from "@berapa/core/entries/entry";
 import { UNBOUNDED_DATE_RANGE } from "@berapa/core/journal/history-lock";
 import type { Settings } from "@berapa/core/settings/settings";
 import type { AppStores } from "../app/app-stores";
 import type { PickedFile } from "../device/device-services";
 import { logError } from "../diagnostics/log-error";
-import { insertRecords, type JournalRecords } from "../journal/bulk-changes";
+import { createSessionExtender, insertRecords, type JournalRecords } from "../journal/bulk-changes";
 import { visitMonths } from "../journal/journal-months";
 import { loadSessionsById } from "../journal/journal-sessions";
 import { saveSettings } from "../settings/settings-actions";
@@ -40,42 +41,35 @@ async function readBackupText(file: PickedFile): Promise<string> {
   }
 }
 
-/** Of the items that repeat an ID, the first is selected. */
-function selectNewItems<Item extends { id: string }>(
-  items: Item[],
-  storedIds: Iterable<string>,
-): Item[] {
-  const knownIds = new Set(storedIds);
-  return items.filter(({ id }) => {
-    const isNew = !knownIds.has(id);
-    knownIds.add(id);
-    return isNew;
-  });
-}
-
 async function createRestorePlan(
   stores: AppStores,
   backup: Backup,
   onProgress: ProgressListener,
 ): Promise<RestorePlan> {
   // Every month is read, because an entry's date may have been edited since the backup.
-  const storedIdsByMonth: string[][] = [];
+  const storedEntriesByMonth: Entry[][] = [];
   await visitMonths(
     stores,
     UNBOUNDED_DATE_RANGE,
-    ({ entries }) => storedIdsByMonth.push(entries.map((entry) => entry.id)),
+    ({ entries }) => storedEntriesByMonth.push(entries),
     { onProgress },
   );
-  const storedEntryIds = storedIdsByMonth.flat();
-  const hasEntries = storedEntryIds.length > 0;
+  const storedEntries = storedEntriesByMonth.flat();
+  const hasEntries = storedEntries.length > 0;
+  const storedEntryIds = new Set(storedEntries.map((entry) => entry.id));
+  const entries = backup.entries.filter((entry) => !storedEntryIds.has(entry.id));
 
-  const entries = selectNewItems(backup.entries, storedEntryIds);
-  const referencedSessionIds = new Set(entries.map((entry) => entry.sessionId));
-  const newSessions = selectNewItems(backup.sessions, (await loadSessionsById(stores)).keys());
+  // A stored entry belongs to a new session when the phone's copy of that session was corrupt.
+  const storedSessionsById = await loadSessionsById(stores);
+  const sessions = backup.sessions
+    .filter((session) => !storedSessionsById.has(session.id))
+    .map(createSessionExtender([...storedEntries, ...entries]))
+    .filter((session) => session.dateRange !== null);
+
   const { homeCurrency } = stores.settings.getState();
   return {
     entries,
-    sessions: newSessions.filter((session) => referencedSessionIds.has(session.id)),
+    sessions,
     backupCreatedAt: backup.createdAt,
     existingEntryCount: backup.entries.length - entries.length,
     settings: hasEntries ? null : backup.settings,

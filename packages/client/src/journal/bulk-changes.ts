@@ -32,18 +32,21 @@ async function commitMonthByPage(
   }
 }
 
+/** Returns a function that extends a session's `dateRange` over those of `entries` that it owns. */
+export function createSessionExtender(entries: Entry[]): (session: Session) => Session {
+  const entriesBySessionId = groupEntries(entries, (entry) => entry.sessionId);
+  return (session) => {
+    const dates = (entriesBySessionId.get(session.id) ?? []).map((entry) => entry.localDate);
+    return dates.reduce(extendDateRange, session);
+  };
+}
+
 /** Adds the missing sessions, and extends every session's `dateRange` over its new entries. */
 async function insertSessions(
   stores: AppStores,
   { entries, sessions }: JournalRecords,
 ): Promise<void> {
-  const entriesBySessionId = groupEntries(entries, (entry) => entry.sessionId);
-
-  function extendSession(session: Session): Session {
-    const dates = (entriesBySessionId.get(session.id) ?? []).map((entry) => entry.localDate);
-    return dates.reduce(extendDateRange, session);
-  }
-
+  const extendSession = createSessionExtender(entries);
   const openSession = extendSession(stores.journal.getState().openSession);
   await commitJournalChange(stores, await createSessionChange(stores, openSession));
 

@@ -41,9 +41,14 @@ describe("recalculateEntry", () => {
     expect(recalculateEntry(entry, "EUR", laterRateSet).homeAmount).toBe("10.25");
   });
 
-  it("uses the stored rates for a currency that has left the rate set", () => {
+  it("uses the stored rate for a currency that has left the rate set", () => {
     const entry = createTestEntry({ sourceAmount: "100", sourceCurrency: "TRY" });
-    expect(recalculateEntry(entry, "EUR", laterRateSet).homeAmount).toBe("2.00");
+    expect(recalculateEntry(entry, "THB", laterRateSet).homeAmount).toBe("80.00");
+  });
+
+  it("leaves an unconverted entry unchanged while its currency has no rate", () => {
+    const entry = createTestEntry({ sourceCurrency: "JPY" });
+    expect(recalculateEntry(entry, "USD", laterRateSet)).toBe(entry);
   });
 
   it("sets homeAmount to null when the new home currency has no rate", () => {

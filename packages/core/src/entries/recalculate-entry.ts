@@ -3,8 +3,15 @@ import { convertAmount } from "../money/convert-amount";
 import type { RateSet } from "../rates/rate-set";
 import type { Entry } from "./entry";
 
-function applyStoredTerms(entry: Entry): Entry {
+/** Derives `homeAmount` and `usdAmount` from the price, quantity and terms of `entry`. */
+export function applyStoredTerms(entry: Entry): Entry {
   return { ...entry, ...convertAmount(entry.sourceAmount, entry.quantity, entry) };
+}
+
+/** A currency that `rateSet` lacks, such as a retired one, keeps its stored rate. */
+function replaceMarketRates(entry: Entry, rateSet: RateSet): Entry {
+  const rates = { ...entry.marketRates, ...selectMarketRates(entry, rateSet).marketRates };
+  return { ...entry, ...selectMarketRates(entry, { date: rateSet.date, rates }) };
 }
 
 /**
@@ -22,13 +29,8 @@ export function recalculateEntry(
     return entry;
   }
   const retargetedEntry = { ...entry, homeCurrency };
-  const convertedEntry = applyStoredTerms({
-    ...retargetedEntry,
-    ...selectMarketRates(retargetedEntry, rateSet),
-  });
-  if (convertedEntry.homeAmount !== null) {
-    return convertedEntry;
-  }
-  // `rateSet` lacks a currency, such as a retired one. The stored rates may still cover it.
-  return isInHomeCurrency ? entry : applyStoredTerms(retargetedEntry);
+  const convertedEntry = applyStoredTerms(
+    rateSet === null ? retargetedEntry : replaceMarketRates(retargetedEntry, rateSet),
+  );
+  return isInHomeCurrency && convertedEntry.homeAmount === null ? entry : convertedEntry;
 }
