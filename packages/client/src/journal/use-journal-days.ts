@@ -11,7 +11,7 @@ export const ENTRY_BATCH_SIZE = 50;
 export type JournalDays = { days: JournalDay[]; isLoading: boolean; loadMore(): void };
 
 /** The newest months that hold `minEntryCount` entries, ending early at one that is not loaded. */
-export function selectNewestMonths(
+function selectNewestMonths(
   { months, loadedMonths }: JournalState,
   minEntryCount: number,
 ): string[] {

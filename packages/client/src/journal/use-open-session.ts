@@ -20,7 +20,7 @@ export type OpenSession = {
 
 type SessionMonth = { entries: Entry[]; totals: EntryTotals };
 
-export function summarizeSessionMonth(
+function summarizeSessionMonth(
   journalMonth: JournalMonth,
   sessionId: string,
   homeCurrency: string,

@@ -51,6 +51,23 @@ describe("createEntryMatcher", () => {
     },
   );
 
+  it.each([
+    ["35k", "35000", "IDR"],
+    ["Rp35rb", "35000", "IDR"],
+    ["35 ribu", "35000", "IDR"],
+    ["1,1jt", "1100000", "IDR"],
+    ["Rp. 35.000,-", "35000", "IDR"],
+    ["120.-", "120", "THB"],
+    ["2 หมื่น", "20000", "THB"],
+  ])("matches %s, as on a price tag, with %s %s", (query, sourceAmount, sourceCurrency) => {
+    const taggedEntry = createTestEntry({ sourceAmount, sourceCurrency });
+    expect(createEntryMatcher(query, labels)(taggedEntry)).toBe(true);
+  });
+
+  it("matches a number with a multiplier in a note", () => {
+    expect(createEntryMatcher("5k", labels)(createTestEntry({ note: "5K run" }))).toBe(true);
+  });
+
   it("matches words from different fields in any order", () => {
     expect(matchQuery("  65  kadikoy iznik ")).toBe(true);
   });

@@ -1,14 +1,22 @@
 import type { Category } from "../entries/category";
 import type { Entry } from "../entries/entry";
 import { getSourceTotalAmount } from "../entries/entry-totals";
+import { Decimal } from "../money/decimal";
 import { findCurrencyMark, MARK_TEXTS } from "../price-parsing/currency-marks";
+import { MULTIPLIERS } from "../price-parsing/multipliers";
 import type { Session } from "../sessions/session";
 import { normalizeSearchText } from "../text/normalize-search-text";
 
-export const MAX_SEARCH_QUERY_LENGTH = 120;
+const MAX_SEARCH_QUERY_LENGTH = 120;
 
 /** Either mark may group or start the fraction; three digits after a mark are a group. */
-const NUMBER_PATTERN = /^(\d{1,3}(?:[.,]\d{3})+|\d+)(?:[.,](\d{0,2}))?$/;
+const NUMBER_PATTERN = /^(\d{1,3}(?:[.,]\d{3})+|\d+)(?:[.,](\d{0,3}))? ?(\D*)$/;
+
+/** A multiplier, as in "35rb", or the dash of "120.-". */
+const NUMBER_SUFFIX = ` ?(?:${[...MULTIPLIERS.keys(), "-"].join("|")})(?!\\S)`;
+
+/** A number with its suffix, or a word. */
+const TERM_PATTERN = new RegExp(`\\d[\\d.,]*(?:${NUMBER_SUFFIX})?|[^\\d\\s]+`, "g");
 
 export type EntryMatcher = (entry: Entry) => boolean;
 
@@ -19,11 +27,12 @@ export type SearchLabels = {
 };
 
 function createAmountMatcher(term: string): EntryMatcher {
-  const [, integerPart, fractionPart = ""] = NUMBER_PATTERN.exec(term) ?? [];
+  const [, integerPart, fractionPart = "", suffix = ""] = NUMBER_PATTERN.exec(term) ?? [];
   if (integerPart === undefined) {
     return () => false;
   }
-  const termValue = Number(`${integerPart.replace(/\D/g, "")}.${fractionPart}`);
+  const typedValue = Number(`${integerPart.replace(/\D/g, "")}.${fractionPart}`);
+  const termValue = Decimal.mul(typedValue, MULTIPLIERS.get(suffix) ?? 1).toNumber();
   // The literal form finds amounts in three-decimal currencies, such as 4.714 BHD.
   const literalAmount = term.replace(",", ".");
 
@@ -64,22 +73,24 @@ function createTextMatcher(term: string, labels: SearchLabels): EntryMatcher {
     containsTerm(labels.sessionsById.get(entry.sessionId)?.name);
 }
 
-function isMarkOfCurrency(term: string, currencyCode: string): boolean {
-  return findCurrencyMark(term, currencyCode)?.currencyCodes.includes(currencyCode) ?? false;
+function isMarkOfCurrency(markText: string, currencyCode: string): boolean {
+  return findCurrencyMark(markText, currencyCode)?.currencyCodes.includes(currencyCode) ?? false;
 }
 
 function createCurrencyMatcher(term: string): EntryMatcher {
-  if (!MARK_TEXTS.has(term)) {
+  const markText = term.replace(/\.$/, "");
+  if (!MARK_TEXTS.has(markText)) {
     return () => false;
   }
   return (entry) =>
-    isMarkOfCurrency(term, entry.sourceCurrency) || isMarkOfCurrency(term, entry.homeCurrency);
+    isMarkOfCurrency(markText, entry.sourceCurrency) ||
+    isMarkOfCurrency(markText, entry.homeCurrency);
 }
 
 /** Splits at spaces and between a number and a word ("Rp35.000"), but not inside "1 299". */
 function splitQuery(query: string): string[] {
   const text = normalizeSearchText(query.slice(0, MAX_SEARCH_QUERY_LENGTH));
-  return text.replace(/(\d)\s(?=\d{3}\b)/g, "$1").match(/\d[\d.,]*|[^\d\s]+/g) ?? [];
+  return text.replace(/(\d)\s(?=\d{3}\b)/g, "$1").match(TERM_PATTERN) ?? [];
 }
 
 /** Every term of `query` must match the note, session name, category, a currency or an amount. */
