@@ -23,10 +23,6 @@ export function addDays(date: string, dayCount: number): string {
   return addPeriods(date, dayCount, "day");
 }
 
-export function countDaysBetween(startDate: string, endDate: string): number {
-  return dayjs.utc(endDate).diff(dayjs.utc(startDate), "day");
-}
-
 /** Returns `YYYY-MM`. */
 export function getMonth(date: string): string {
   return date.slice(0, "YYYY-MM".length);
@@ -51,7 +47,7 @@ export function getPeriodRange(period: Period, date: string): DateRange {
 }
 
 export function listDates({ startDate, endDate }: DateRange): string[] {
-  const dayCount = countDaysBetween(startDate, endDate) + 1;
+  const dayCount = dayjs.utc(endDate).diff(dayjs.utc(startDate), "day") + 1;
   return Array.from({ length: dayCount }, (_, index) => addDays(startDate, index));
 }
 

@@ -1,4 +1,4 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { createLocalTimestamp } from "./local-timestamp";
 
 function formatLocalTimestamp(instant, timeZone) {
@@ -24,5 +24,12 @@ describe("createLocalTimestamp", () => {
     ["2027-10-31T23:00:00Z", "2027-11-01 00:00"],
   ])("follows the 23-hour and 25-hour days in Berlin at %s", (instant, expected) => {
     expect(formatLocalTimestamp(instant, "Europe/Berlin")).toBe(expected);
+  });
+
+  it("returns hour 00 when Intl.DateTimeFormat prints hour 24", () => {
+    const formatSpy = vi.spyOn(Intl.DateTimeFormat.prototype, "format", "get");
+    onTestFinished(() => formatSpy.mockRestore());
+    formatSpy.mockReturnValue(() => "01/11/2027, 24:30");
+    expect(formatLocalTimestamp("2027-01-10T16:30:00Z", "Asia/Makassar")).toBe("2027-01-11 00:30");
   });
 });

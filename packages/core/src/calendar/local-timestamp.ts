@@ -16,6 +16,7 @@ export function createLocalTimestamp(time: Date, timeZone: string): LocalTimesta
   return {
     instant: time.toISOString(),
     localDate: `${year}-${month}-${day}`,
-    localTime: `${hour}:${minute}`,
+    // Hermes on Android requests the 1-24 hour symbol for "h23", which ICU does not always replace.
+    localTime: `${hour === "24" ? "00" : hour}:${minute}`,
   };
 }
