@@ -2,22 +2,25 @@ import type { Rectangle } from "@berapa/core/recognition/geometry";
 import type { TextLine, TextRecognizer } from "@berapa/core/recognition/text-recognizer";
 import { createBundledTextRecognizer } from "@berapa/mobile/platform/recognition/bundled-text-recognizer";
 import type { OnnxRuntime } from "@berapa/ocr/runtime/onnx-runtime";
-import { Asset } from "expo-asset";
 
 declare global {
   interface Window {
+    /** Defined by the script of onnxruntime-web. */
+    ort: OnnxRuntime;
     /** Exposed by a browser test that scripts the recognized text. */
     getScriptedLines?: (framingBox: Rectangle) => Promise<TextLine[]>;
   }
 }
 
-async function loadWebOnnxRuntime(): Promise<OnnxRuntime> {
-  const runtime = await import("onnxruntime-web/wasm");
-  const wasmAsset = Asset.fromModule(require("onnxruntime-web/ort-wasm-simd-threaded.wasm"));
-  runtime.env.wasm.wasmPaths = { wasm: wasmAsset.uri };
-  // More threads would need a cross-origin isolated page.
-  runtime.env.wasm.numThreads = 1;
-  return runtime;
+/** Loads the prebuilt script that metro.config.js copies to the dev server's public directory. */
+function loadWebOnnxRuntime(): Promise<OnnxRuntime> {
+  return new Promise((resolve, reject) => {
+    const script = document.createElement("script");
+    script.src = "/onnxruntime/ort.wasm.min.js";
+    script.onload = () => resolve(window.ort);
+    script.onerror = () => reject(new Error(`Cannot load ${script.src}`));
+    document.head.append(script);
+  });
 }
 
 export function createBrowserTextRecognizer(): TextRecognizer {

@@ -7,6 +7,12 @@ const PHONE_SIZE = { width: 390, height: 844 };
 // expo-router's testing library installs Reanimated's mock, on which the bottom sheet throws.
 jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
 
+// Metro bundles the source too. The worklets of the CommonJS build capture all of react-native.
+jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("@gorhom/bottom-sheet/src"));
+
+// The test renderer has no node handles, and the sheet warns when its scroll view lacks one.
+jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNodeHandle: () => 1 }));
+
 // FlashList's own jestSetup refers to an export that version 2.0 does not have.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   // Tall enough that a list renders its first 80 rows without scrolling.
