@@ -89,8 +89,7 @@ describe("a corrupt transaction record", () => {
       truncateValue(storage.values.get("berapa/transaction")),
     );
     await shareDamagedData(await restartStores(stores));
-    expect(files.sharedFiles[0].text).toContain("16000");
-    expect(files.sharedFiles[0].text).not.toContain("Rp 16.000");
+    expect(files.sharedFiles[0].text).toContain('"rawText":""');
   });
 });
 
