@@ -25,10 +25,16 @@ export const scenarios: Scenario[] = [
     options: { ...staleOptions, devSettings: { rateSourceBehavior: "pending" } },
   },
   {
-    state: "already-newest",
+    state: "bundled-only",
+    options: { ...options, rateSet: null, devSettings: { usesBundledRates: true } },
+    runSteps: ({ page, t }) =>
+      pressAndWait(page, t("rates.refresh"), t("rates.outcomes.bundledOnly.title")),
+  },
+  {
+    state: "updated",
     options,
     runSteps: ({ page, t }) =>
-      pressAndWait(page, t("rates.refresh"), t("rates.outcomes.alreadyNewest.title")),
+      pressAndWait(page, t("rates.refresh"), t("rates.outcomes.updated.title")),
   },
   {
     state: "offline",

@@ -6,6 +6,7 @@ import { Banner, type BannerTone } from "../states/banner";
 
 const OUTCOME_TONES = {
   settingsRestored: "info",
+  sessionsRestored: "info",
   nothingToExport: "info",
   nothingToRestore: "info",
   restoreIncomplete: "warning",

@@ -1,7 +1,7 @@
-import { DownloadSimpleIcon } from "phosphor-react-native/src/icons/DownloadSimple";
 import { ExportIcon } from "phosphor-react-native/src/icons/Export";
 import { NotebookIcon } from "phosphor-react-native/src/icons/Notebook";
 import { TableIcon } from "phosphor-react-native/src/icons/Table";
+import { TrayArrowDownIcon } from "phosphor-react-native/src/icons/TrayArrowDown";
 import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
 import type { ReactElement } from "react";
 import { useTranslate } from "../i18n/use-translate";
@@ -41,7 +41,7 @@ export function BackupOptions({
             onPress={onExportBackup}
           />
           <ListRow
-            icon={DownloadSimpleIcon}
+            icon={TrayArrowDownIcon}
             title={t("backup.restore.title")}
             subtitle={t("backup.restore.subtitle")}
             onPress={onRestore}

@@ -6,6 +6,8 @@ import { Button } from "../primitives/button";
 import { SPACE } from "../theme/tokens";
 
 type SubscriptionTermsProps = {
+  /** False omits the renewal terms, because nothing is on offer. */
+  hasPlans: boolean;
   isRestoring: boolean;
   onRestore(): void;
   onOpenTerms(): void;
@@ -13,6 +15,7 @@ type SubscriptionTermsProps = {
 };
 
 export function SubscriptionTerms({
+  hasPlans,
   isRestoring,
   onRestore,
   onOpenTerms,
@@ -26,9 +29,11 @@ export function SubscriptionTerms({
   ];
   return (
     <View style={styles.container}>
-      <AppText variant="caption" color="textSecondary" align="center">
-        {t("paywall.renewal")}
-      </AppText>
+      {hasPlans && (
+        <AppText variant="caption" color="textSecondary" align="center">
+          {t("paywall.renewal")}
+        </AppText>
+      )}
       <AppText variant="caption" color="textSecondary" align="center">
         {t("paywall.freePlan")}
       </AppText>

@@ -58,20 +58,19 @@ export function CustomRateSheet({
   }
 
   function getPrimaryAction(): ButtonProps {
+    const otherSide = activeSide === "paid" ? "received" : "paid";
+    if (parseAmountInput(form[otherSide].inputText) === null) {
+      return { label: t("rates.custom.next"), onPress: () => setActiveSide(otherSide) };
+    }
     const customRate = parseExchangeForm(form);
-    if (customRate === null) {
-      return {
-        label: t("rates.custom.next"),
-        isDisabled: parseAmountInput(form[activeSide].inputText) === null,
-        onPress: () => setActiveSide(activeSide === "paid" ? "received" : "paid"),
-      };
+    if (customRate === null || formError !== null) {
+      return { label: t("common.save"), isDisabled: true, onPress: () => {} };
     }
     const { status } = compareCustomRate(form.received.currencyCode, customRate, rateSet);
-    const needsConfirmation = formError === null && status === "implausible";
+    const needsConfirmation = status === "implausible";
     return {
       label: needsConfirmation ? t("rates.custom.saveAnyway") : t("common.save"),
       variant: needsConfirmation ? "secondary" : "primary",
-      isDisabled: formError !== null,
       onPress: () => onSave(customRate),
     };
   }

@@ -39,6 +39,17 @@ function createIdleStep(outcome: BackupOutcome | null = null): BackupStep {
   return { name: "idle", outcome };
 }
 
+/** The outcome of applying all of `plan`. */
+function getRestoreOutcome({ entries, sessions, settings }: RestorePlan): BackupOutcome {
+  if (entries.length > 0) {
+    return { status: "restored", entryCount: entries.length };
+  }
+  if (sessions.length > 0) {
+    return { status: "sessionsRestored" };
+  }
+  return { status: settings === null ? "nothingToRestore" : "settingsRestored" };
+}
+
 export function useBackupFlow(): BackupFlow {
   const stores = useAppStores();
   const [step, setStep] = useState(createIdleStep());
@@ -98,20 +109,15 @@ export function useBackupFlow(): BackupFlow {
       return createIdleStep(preparation);
     }
     const { plan } = preparation;
-    return plan.entries.length === 0 && plan.settings === null
-      ? createIdleStep({ status: "nothingToRestore" })
+    const outcome = getRestoreOutcome(plan);
+    return outcome.status === "nothingToRestore"
+      ? createIdleStep(outcome)
       : { name: "previewing", plan };
   }
 
   async function applyPlan(plan: RestorePlan): Promise<BackupStep> {
     const isRestored = await restoreBackup(stores, plan, startProgress("restoring"));
-    if (!isRestored) {
-      return createIdleStep(RESTORE_FAILURE);
-    }
-    const entryCount = plan.entries.length;
-    return createIdleStep(
-      entryCount === 0 ? { status: "settingsRestored" } : { status: "restored", entryCount },
-    );
+    return createIdleStep(isRestored ? getRestoreOutcome(plan) : RESTORE_FAILURE);
   }
 
   return {

@@ -78,6 +78,7 @@ function SubscriptionOffer(): ReactElement {
       action={status !== "loading" && <Button {...getMainAction()} />}
       terms={
         <SubscriptionTerms
+          hasPlans={selectedPlan !== undefined}
           isRestoring={billing.pendingRequest === "restore"}
           onRestore={billing.requestRestore}
           onOpenTerms={() => router.navigate("/terms")}

@@ -22,8 +22,8 @@ export const backup = {
   damagedSection: "Unreadable data",
   damaged: {
     title: "Share the unreadable data",
-    subtitle_one: "{{count}} part was set aside, exactly as found",
-    subtitle_other: "{{count}} parts were set aside, exactly as found",
+    subtitle_one: "{{count}} part was set aside, not deleted",
+    subtitle_other: "{{count}} parts were set aside, not deleted",
   },
   progress: {
     exporting: "Preparing the file",
@@ -57,6 +57,10 @@ export const backup = {
     settingsRestored: {
       title: "Settings restored",
       message: "The backup has no entries.",
+    },
+    sessionsRestored: {
+      title: "Sessions restored",
+      message: "Their entries were already on this phone.",
     },
     nothingToExport: {
       title: "No entries to export",

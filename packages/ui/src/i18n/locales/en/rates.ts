@@ -24,7 +24,7 @@ export const rates = {
     },
     offline: {
       title: "You are offline",
-      message: "Nothing was changed. Connect, then try again.",
+      message: "Connect, then try again.",
     },
     failed: {
       title: "Couldn’t refresh the rates",

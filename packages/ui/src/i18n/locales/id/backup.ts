@@ -25,7 +25,7 @@ export const backup: Translation<typeof english> = {
   damagedSection: "Data tak terbaca",
   damaged: {
     title: "Bagikan data yang tak terbaca",
-    subtitle_other: "{{count}} bagian disisihkan apa adanya",
+    subtitle_other: "{{count}} bagian disisihkan, tidak dihapus",
   },
   progress: {
     exporting: "Menyiapkan file",
@@ -57,6 +57,10 @@ export const backup: Translation<typeof english> = {
     settingsRestored: {
       title: "Pengaturan dipulihkan",
       message: "Cadangan ini tidak berisi entri.",
+    },
+    sessionsRestored: {
+      title: "Sesi dipulihkan",
+      message: "Entrinya sudah ada di ponsel ini.",
     },
     nothingToExport: {
       title: "Tidak ada entri untuk diekspor",

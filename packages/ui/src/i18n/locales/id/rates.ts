@@ -27,7 +27,7 @@ export const rates: Translation<typeof english> = {
     },
     offline: {
       title: "Anda sedang offline",
-      message: "Tidak ada yang berubah. Sambungkan, lalu coba lagi.",
+      message: "Sambungkan internet, lalu coba lagi.",
     },
     failed: {
       title: "Kurs gagal diperbarui",

@@ -24,7 +24,7 @@ export const backup: Translation<typeof english> = {
   damagedSection: "ข้อมูลที่อ่านไม่ได้",
   damaged: {
     title: "แชร์ข้อมูลที่อ่านไม่ได้",
-    subtitle_other: "แยกเก็บไว้ {{count}} ส่วนตามสภาพเดิม",
+    subtitle_other: "แยกเก็บไว้ {{count}} ส่วน โดยไม่ได้ลบ",
   },
   progress: {
     exporting: "กำลังเตรียมไฟล์",
@@ -56,6 +56,10 @@ export const backup: Translation<typeof english> = {
     settingsRestored: {
       title: "กู้คืนการตั้งค่าแล้ว",
       message: "ไฟล์สำรองนี้ไม่มีรายการ",
+    },
+    sessionsRestored: {
+      title: "กู้คืนรอบแล้ว",
+      message: "รายการของรอบเหล่านี้มีอยู่ในเครื่องแล้ว",
     },
     nothingToExport: {
       title: "ไม่มีรายการให้ส่งออก",

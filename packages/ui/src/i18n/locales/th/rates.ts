@@ -27,7 +27,7 @@ export const rates: Translation<typeof english> = {
     },
     offline: {
       title: "คุณออฟไลน์อยู่",
-      message: "ไม่มีอะไรเปลี่ยน เชื่อมต่อแล้วลองอีกครั้ง",
+      message: "เชื่อมต่อแล้วลองอีกครั้ง",
     },
     failed: {
       title: "อัปเดตอัตราไม่สำเร็จ",

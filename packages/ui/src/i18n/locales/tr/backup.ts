@@ -25,8 +25,8 @@ export const backup: Translation<typeof english> = {
   damagedSection: "Okunamayan veriler",
   damaged: {
     title: "Okunamayan verileri paylaş",
-    subtitle_one: "{{count}} parça olduğu gibi ayrıldı",
-    subtitle_other: "{{count}} parça olduğu gibi ayrıldı",
+    subtitle_one: "{{count}} parça silinmeden ayrıldı",
+    subtitle_other: "{{count}} parça silinmeden ayrıldı",
   },
   progress: {
     exporting: "Dosya hazırlanıyor",
@@ -60,6 +60,10 @@ export const backup: Translation<typeof english> = {
     settingsRestored: {
       title: "Ayarlar geri yüklendi",
       message: "Yedekte kayıt yok.",
+    },
+    sessionsRestored: {
+      title: "Oturumlar geri yüklendi",
+      message: "Kayıtları zaten bu telefondaydı.",
     },
     nothingToExport: {
       title: "Dışa aktarılacak kayıt yok",

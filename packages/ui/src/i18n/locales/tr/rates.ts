@@ -27,7 +27,7 @@ export const rates: Translation<typeof english> = {
     },
     offline: {
       title: "Çevrimdışısınız",
-      message: "Hiçbir şey değişmedi. Bağlanıp yeniden deneyin.",
+      message: "Bağlanıp yeniden deneyin.",
     },
     failed: {
       title: "Kurlar yenilenemedi",
