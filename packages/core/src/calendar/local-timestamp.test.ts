@@ -11,6 +11,8 @@ describe("createLocalTimestamp", () => {
     ["Asia/Makassar", "2027-01-11 00:30"],
     ["Asia/Kathmandu", "2027-01-10 22:15"],
     ["Europe/Istanbul", "2027-01-10 19:30"],
+    ["GMT+08:00", "2027-01-11 00:30"],
+    ["GMT-03:30", "2027-01-10 13:00"],
   ])("returns the wall clock of %s", (timeZone, expected) => {
     expect(formatLocalTimestamp("2027-01-10T16:30:00Z", timeZone)).toBe(expected);
   });
