@@ -5,7 +5,7 @@ import { registerRootComponent } from "expo";
 import { DevShell } from "../panel/dev-shell";
 import { createDevServices } from "../services/create-dev-services";
 import { DEV_SETTINGS_KEY } from "../settings/dev-settings";
-import { updateDevSettings, useDevSettings } from "../settings/dev-settings-store";
+import { loadDevSettings, updateDevSettings, useDevSettings } from "../settings/dev-settings-store";
 import { BrowserDatePicker } from "./browser-date-picker";
 import { browserFiles } from "./browser-files";
 import { createBrowserTextRecognizer } from "./browser-text-recognizer";
@@ -22,7 +22,7 @@ function handleKeyDown(event: KeyboardEvent): void {
 /** The preview page and the app in its iframe share the settings through localStorage. */
 function handleStorageChange(event: StorageEvent): void {
   if (event.key === DEV_SETTINGS_KEY) {
-    void useDevSettings.persist.rehydrate();
+    void loadDevSettings();
   }
 }
 

@@ -50,7 +50,7 @@ function PreviewLayout(): ReactNode {
           </AppText>
           <Button label="Developer panel" icon={WrenchIcon} onPress={openPanel} />
           <AppText variant="caption" color="textSecondary">
-            Shortcut: Ctrl + .
+            Shortcut: Ctrl + Period
           </AppText>
         </View>
       )}

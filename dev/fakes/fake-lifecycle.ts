@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla";
 
 export type FakeLifecycle = AppLifecycle & {
   setForeground(isInForeground: boolean): void;
-  /** Moves to the background and back, which makes the app reread the clock and permissions. */
+  /** Moves to the background and back at once: the app rereads the clock and the entitlement. */
   resumeApp(): void;
 };
 

@@ -27,6 +27,7 @@ export function CameraSection({ pickPhoto }: PhotoPickerProps): ReactNode {
         {cameraSource === "sampleTag" && (
           <ChoiceRow
             title="Sample tag"
+            subtitle={`Meant to be scanned with ${selectedTag.sourceCurrency} as the source currency`}
             options={SAMPLE_TAGS.map(({ id, label }) => [id, label] as const)}
             selectedValue={selectedTag.id}
             onSelect={(sampleTagId) => updateDevSettings({ sampleTagId })}

@@ -11,6 +11,7 @@ type Option<Value> = readonly [value: Value, label: string];
 
 type ChoiceRowProps<Value> = {
   title: string;
+  subtitle?: string;
   options: readonly Option<Value>[];
   /** Without it, the options are buttons instead of a radio group. */
   selectedValue?: Value;
@@ -19,6 +20,7 @@ type ChoiceRowProps<Value> = {
 
 export function ChoiceRow<Value>({
   title,
+  subtitle,
   options,
   selectedValue,
   onSelect,
@@ -29,6 +31,11 @@ export function ChoiceRow<Value>({
   return (
     <View style={styles.row}>
       <AppText variant="rowTitle">{title}</AppText>
+      {subtitle !== undefined && (
+        <AppText variant="caption" color="textSecondary">
+          {subtitle}
+        </AppText>
+      )}
       <View role={isRadioGroup ? "radiogroup" : "group"} aria-label={title} style={styles.options}>
         {options.map(([value, label]) => {
           const isSelected = value === selectedValue;

@@ -22,6 +22,8 @@ import type { DevSettings } from "../settings/dev-settings";
 import { updateDevSettings, useDevSettings } from "../settings/dev-settings-store";
 import type { DevPlatform } from "./dev-platform";
 
+const BACKGROUND_DURATION_MS = 100;
+
 /** Creates fakes that follow the developer settings. */
 export function createDevServices(platform: DevPlatform): AppServices {
   const clock = createFakeClock(deviceClock);
@@ -50,11 +52,21 @@ export function createDevServices(platform: DevPlatform): AppServices {
     storage.setReadFailure(settings.storageBehavior === "readFails");
     storage.setWriteFailure(settings.storageBehavior === "writeFails");
     connectivity.setOnline(settings.isOnline);
-    lifecycle.resumeApp();
+  }
+
+  function handleSettingsChange(settings: DevSettings, previousSettings: DevSettings): void {
+    applySettings(settings);
+    if (settings.cameraPermission === previousSettings.cameraPermission) {
+      lifecycle.resumeApp();
+      return;
+    }
+    // A permission changes in the system settings, so the app must render in the background first.
+    lifecycle.setForeground(false);
+    setTimeout(() => lifecycle.setForeground(true), BACKGROUND_DURATION_MS);
   }
 
   applySettings(useDevSettings.getState());
-  useDevSettings.subscribe(applySettings);
+  useDevSettings.subscribe(handleSettingsChange);
   deviceLifecycle.subscribe(lifecycle.setForeground);
 
   return {

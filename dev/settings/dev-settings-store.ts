@@ -10,6 +10,10 @@ export const useDevSettings = create<DevSettings>()(
   }),
 );
 
+export async function loadDevSettings(): Promise<void> {
+  await useDevSettings.persist.rehydrate();
+}
+
 /** Resolves when `changes` are stored. */
 export async function updateDevSettings(changes: Partial<DevSettings>): Promise<void> {
   await useDevSettings.setState(changes);
