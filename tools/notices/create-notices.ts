@@ -1,5 +1,7 @@
 import type { LicensedWork } from "./read-licenses";
 
+const HORIZONTAL_RULE_PATTERN = /^[-=]{4,}\r?$/gm;
+
 type Notice = { name: string; license: string; textIndex: number };
 
 type Notices = { assets: Notice[]; packages: Notice[]; licenseTexts: string[] };
@@ -7,6 +9,7 @@ type Notices = { assets: Notice[]; packages: Notice[]; licenseTexts: string[] };
 /** Joins hard-wrapped lines, which would wrap a second time on a phone. Keeps the paragraphs. */
 function unwrapParagraphs(text: string): string {
   return text
+    .replace(HORIZONTAL_RULE_PATTERN, "")
     .trim()
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.trim().replace(/\s+/g, " "))

@@ -5,6 +5,8 @@ import { z } from "zod";
 
 const LICENSE_FILE_PATTERN = /^(licen[cs]e|copying|notice)/i;
 const COPYRIGHT_PLACEHOLDER_PATTERN = /<year> <[a-z ]+>/;
+/** These name their copyright holder only in the headers of their source files. */
+const META_PACKAGE_PATTERN = /^(@react-native\/|metro-)/;
 
 const manifestSchema = z.object({
   name: z.string(),
@@ -24,6 +26,12 @@ export function getStandardLicenseText(licenseId: string, copyrightHolder: strin
   return licenseText.replace(COPYRIGHT_PLACEHOLDER_PATTERN, copyrightHolder);
 }
 
+function getDefaultCopyrightHolder(packageName: string): string {
+  return META_PACKAGE_PATTERN.test(packageName)
+    ? "Meta Platforms, Inc. and affiliates."
+    : `the ${packageName} authors`;
+}
+
 /** A package that publishes no licence file gets the standard text of its declared licence. */
 export function readPackageLicense(packageDirectory: string): LicensedWork {
   function readFile(fileName: string): string {
@@ -36,6 +44,6 @@ export function readPackageLicense(packageDirectory: string): LicensedWork {
   const licenseText =
     fileNames.length > 0
       ? fileNames.map(readFile).join("\n\n")
-      : getStandardLicenseText(license, author || `the ${name} authors`);
+      : getStandardLicenseText(license, author || getDefaultCopyrightHolder(name));
   return { name, license, licenseText };
 }

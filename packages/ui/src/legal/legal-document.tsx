@@ -13,12 +13,13 @@ type LegalDocumentProps = {
   onBack(): void;
 };
 
+/** Each section is focusable, so that a hardware keyboard can scroll the text. */
 export function LegalDocument({ sections, ...headerProps }: LegalDocumentProps): ReactElement {
   return (
     <Screen header={<ScreenHeader {...headerProps} />}>
       <ListGroup>
         {sections.map(({ title, text }) => (
-          <View key={title} style={styles.section}>
+          <View key={title} tabIndex={0} style={styles.section}>
             <AppText role="heading" variant="rowTitle">
               {title}
             </AppText>

@@ -4,12 +4,12 @@ import { InactiveLimitRow } from "./inactive-limit-row";
 
 const meta = {
   component: InactiveLimitRow,
-  args: { period: "week", storedAmount: null, currencyCode: "EUR", isLocked: true, onPress: fn() },
+  args: { period: "week", isStored: false, isLocked: true, onPress: fn() },
 } satisfies Meta<typeof InactiveLimitRow>;
 
 export default meta;
 type Story = StoryObj<typeof meta>;
 
 export const Locked: Story = {};
-export const KeptAfterLapse: Story = { args: { storedAmount: "300" } };
+export const KeptAfterLapse: Story = { args: { isStored: true } };
 export const NotSet: Story = { args: { isLocked: false } };

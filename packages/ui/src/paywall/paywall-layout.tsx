@@ -30,8 +30,15 @@ export function PaywallLayout({
   const t = useTranslate();
   const isShortScreen = useIsShortScreen();
   const { fontScale } = useWindowDimensions();
-  // The terms scroll with the content where a taller footer would hide the plans.
-  const areTermsInFooter = !isShortScreen && fontScale < MAX_FONT_SCALE.compact;
+  // Where a fixed footer would hide the plans, it scrolls after them instead.
+  const isFooterFixed = !isShortScreen && fontScale < MAX_FONT_SCALE.compact;
+  const footer = (
+    <>
+      {banner}
+      {action}
+      {terms}
+    </>
+  );
   return (
     <Screen
       header={
@@ -41,17 +48,11 @@ export function PaywallLayout({
           onClose={onClose}
         />
       }
-      footer={
-        <>
-          {banner}
-          {action}
-          {areTermsInFooter && terms}
-        </>
-      }
+      footer={isFooterFixed && footer}
     >
       <BenefitList />
       {children}
-      {!areTermsInFooter && terms}
+      {!isFooterFixed && footer}
     </Screen>
   );
 }

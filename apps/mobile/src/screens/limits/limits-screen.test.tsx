@@ -72,5 +72,5 @@ it("lets a Pro user set a monthly limit", async () => {
 it("shows a weekly limit as kept but off without Pro", async () => {
   await renderApp({ url, settings: { weeklyLimit: "300" } });
 
-  expect(await screen.findByText("300.00 USD · off without Pro")).toBeOnTheScreen();
+  expect(await screen.findByText("Kept, but off without Pro")).toBeOnTheScreen();
 });

@@ -75,8 +75,7 @@ export function LimitsScreen(): ReactElement {
             <InactiveLimitRow
               key={period}
               period={period}
-              storedAmount={settings[LIMIT_SETTING_KEYS[period]]}
-              currencyCode={homeCurrency}
+              isStored={settings[LIMIT_SETTING_KEYS[period]] !== null}
               isLocked={!isLimitAvailable(period, isPro)}
               onPress={() => handleEdit(period)}
             />

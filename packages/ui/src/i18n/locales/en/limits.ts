@@ -43,5 +43,5 @@ export const limits = {
     action: "Set a daily limit",
   },
   removed: "Limit removed",
-  inactive: "{{amount}} · off without Pro",
+  inactive: "Kept, but off without Pro",
 } as const;

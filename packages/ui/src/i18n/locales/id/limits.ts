@@ -46,5 +46,5 @@ export const limits: Translation<typeof english> = {
     action: "Atur batas harian",
   },
   removed: "Batas dihapus",
-  inactive: "{{amount}} · nonaktif tanpa Pro",
+  inactive: "Tersimpan, nonaktif tanpa Pro",
 };

@@ -46,5 +46,5 @@ export const limits: Translation<typeof english> = {
     action: "ตั้งวงเงินรายวัน",
   },
   removed: "ลบวงเงินแล้ว",
-  inactive: "{{amount}} · ปิดอยู่เมื่อไม่มี Pro",
+  inactive: "เก็บไว้ แต่ปิดอยู่เมื่อไม่มี Pro",
 };

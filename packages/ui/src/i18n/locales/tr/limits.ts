@@ -46,5 +46,5 @@ export const limits: Translation<typeof english> = {
     action: "Günlük limit belirle",
   },
   removed: "Limit kaldırıldı",
-  inactive: "{{amount}} · Pro olmadan kapalı",
+  inactive: "Saklandı, Pro olmadan kapalı",
 };
