@@ -1,11 +1,13 @@
 import type { Scenario } from "../browser/support/scenario";
 
+const settings = { onboarded: false, homeCurrency: "EUR", sourceCurrency: "EUR" };
+
 export const scenarios: Scenario[] = [
-  { state: "currencies", options: { settings: { onboarded: false, homeCurrency: "EUR" } } },
-  { state: "currency-suggestion", options: { isFirstLaunch: true, timeZone: "Asia/Makassar" } },
+  { state: "currencies", options: { settings: { ...settings, sourceCurrency: "IDR" } } },
+  { state: "currency-suggestion", options: { settings, timeZone: "Asia/Makassar" } },
   {
     state: "camera-explanation",
-    options: { isFirstLaunch: true },
+    options: { settings },
     async runSteps({ page, t }) {
       await page.getByRole("button", { name: t("common.continue") }).click();
       await page.getByRole("heading", { name: t("onboarding.camera.title") }).waitFor();

@@ -10,6 +10,10 @@ async function waitForCamera({ page, t }: ScenarioContext): Promise<void> {
   await page.getByText(t("scan.hint")).waitFor();
 }
 
+async function waitForCameraProblem({ page, t }: ScenarioContext): Promise<void> {
+  await page.getByRole("button", { name: t("scan.typePriceInstead") }).waitFor();
+}
+
 async function scanUnreadableTag(context: ScenarioContext): Promise<void> {
   await pressShutter(context);
   await context.page.getByText(context.t("scan.rejected")).waitFor();
@@ -24,7 +28,11 @@ async function addScannedPrice(context: ScenarioContext): Promise<void> {
 
 export const scenarios: Scenario[] = [
   { state: "ready", options, runSteps: waitForCamera },
-  { state: "camera-starting", options: { devSettings: { cameraBehavior: "starting" } } },
+  {
+    state: "camera-starting",
+    options: { devSettings: { cameraBehavior: "starting" } },
+    runSteps: ({ page, t }) => page.getByText(t("scan.starting")).waitFor(),
+  },
   {
     state: "reading",
     options: { ...options, devSettings: { recognizerBehavior: "pending" } },
@@ -68,7 +76,11 @@ export const scenarios: Scenario[] = [
     },
     runSteps: waitForCamera,
   },
-  { state: "quota-used", options: { ...options, usedScanCount: 5 } },
+  {
+    state: "quota-used",
+    options: { ...options, usedScanCount: 5 },
+    runSteps: ({ page, t }) => page.getByText(t("scan.quota.used")).waitFor(),
+  },
   {
     state: "pro",
     options: { ...options, isPro: true, settings: { ...settings, dailyLimit: null } },
@@ -87,17 +99,21 @@ export const scenarios: Scenario[] = [
   {
     state: "permission-not-asked",
     options: { ...options, devSettings: { cameraPermission: "undetermined" } },
+    runSteps: waitForCameraProblem,
   },
   {
     state: "permission-denied",
     options: { ...options, devSettings: { cameraPermission: "denied" } },
+    runSteps: waitForCameraProblem,
   },
   {
     state: "camera-unavailable",
     options: { ...options, devSettings: { cameraBehavior: "unavailable" } },
+    runSteps: waitForCameraProblem,
   },
   {
     state: "recognizer-unavailable",
     options: { ...options, devSettings: { recognizerBehavior: "unavailable" } },
+    runSteps: waitForCameraProblem,
   },
 ];

@@ -1,7 +1,7 @@
 import type { Meta, StoryObj } from "@storybook/react-native-web-vite";
 import { fn } from "storybook/test";
+import { STORY_RATE_SET } from "../../test/story-rate-set";
 import { CurrencyPicker } from "./currency-picker";
-import { STORY_RATE_SET } from "./story-rate-set";
 
 const meta = {
   component: CurrencyPicker,

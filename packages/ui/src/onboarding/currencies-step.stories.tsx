@@ -1,6 +1,6 @@
 import type { Meta, StoryObj } from "@storybook/react-native-web-vite";
 import { fn } from "storybook/test";
-import { STORY_RATE_SET } from "../currencies/story-rate-set";
+import { STORY_RATE_SET } from "../../test/story-rate-set";
 import { CurrenciesStep } from "./currencies-step";
 
 const meta = {

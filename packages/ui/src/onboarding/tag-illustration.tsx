@@ -1,7 +1,7 @@
 import { convertAtMarketRate } from "@berapa/core/money/convert-amount";
 import type { RateSet } from "@berapa/core/rates/rate-set";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import Svg, { G, Line, Rect, Text, TSpan } from "react-native-svg";
 import { MoneyText } from "../money/money-text";
 import { FrameCorners } from "../scan/frame-corners";
@@ -9,7 +9,6 @@ import { createThemedStyles } from "../theme/create-themed-styles";
 import { useTheme } from "../theme/theme";
 import { RADIUS, SPACE } from "../theme/tokens";
 import { FONT_FAMILIES } from "../theme/typography";
-import { useIsShortScreen } from "../theme/use-is-short-screen";
 
 // Printed as a shop would print them, so they are not translated.
 const RUPIAH_TAG = {
@@ -25,6 +24,8 @@ const LIRA_TAG = {
   price: { amount: "189.90", currencyCode: "TRY" },
 };
 
+/** In a shorter window, the full size would push the currency rows out of view. */
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 780;
 const VIEW_BOX = "0 0 290 150";
 const FRAME_BOX = { x: 2, y: 2, width: 286, height: 146 };
 const BARCODE_DASH_LENGTHS = [2, 1, 1, 2, 3, 1, 1, 1, 2, 2, 1, 3, 3, 1];
@@ -35,13 +36,13 @@ type TagIllustrationProps = { homeCurrency: string; rateSet: RateSet | null };
 export function TagIllustration({ homeCurrency, rateSet }: TagIllustrationProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const isShortScreen = useIsShortScreen();
+  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT;
   const tag = homeCurrency === RUPIAH_TAG.price.currencyCode ? LIRA_TAG : RUPIAH_TAG;
   const homeAmount = convertAtMarketRate(tag.price, homeCurrency, rateSet);
 
   return (
-    <View aria-hidden style={[styles.card, isShortScreen && styles.compactCard]}>
-      <View style={isShortScreen ? styles.compactDrawing : styles.drawing}>
+    <View aria-hidden style={[styles.card, isCompact && styles.compactCard]}>
+      <View style={isCompact ? styles.compactDrawing : styles.drawing}>
         <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
           <FrameCorners box={FRAME_BOX} color={colors.brandFrame} />
           <G transform="rotate(-2 145 75)" fill={colors.brandTagText}>
@@ -70,7 +71,7 @@ export function TagIllustration({ homeCurrency, rateSet }: TagIllustrationProps)
           <MoneyText
             amount={homeAmount}
             currencyCode={homeCurrency}
-            size={isShortScreen ? "subtitle" : "title"}
+            size={isCompact ? "subtitle" : "title"}
             weight="semibold"
           />
         </View>
@@ -90,9 +91,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.brandBackground,
   },
-  compactCard: { flexDirection: "row", gap: SPACE.md, padding: SPACE.md },
+  compactCard: { maxHeight: 200, flexDirection: "row", gap: SPACE.md, padding: SPACE.md },
   drawing: { alignSelf: "stretch", height: 150 },
-  compactDrawing: { flexGrow: 1, flexBasis: 120, height: 80 },
+  compactDrawing: { flexGrow: 1, flexBasis: 120, height: 100 },
   conversion: {
     flexShrink: 1,
     maxWidth: "100%",

@@ -13,6 +13,8 @@ import { Divider } from "../primitives/divider";
 import { SPACE } from "../theme/tokens";
 import { StaleRateBadge } from "./stale-rate-badge";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 type RateDetailsProps = { terms: ConversionTerms; rateAge: RateAge | null };
 
 /** Renders nothing when `terms` need no rate or lack one. */
@@ -27,7 +29,10 @@ export function RateDetails({ terms, rateAge }: RateDetailsProps): ReactNode {
   const { customRate, cardFeePercent } = terms;
   // A custom rate paid in the home currency has no market step, and so no date or age.
   const marketRateDate = customRate?.paidCurrency === terms.homeCurrency ? null : terms.rateDate;
-  const dateSuffix = marketRateDate === null ? "" : ` · ${formatDate(marketRateDate)}`;
+  const dateSuffix =
+    marketRateDate === null
+      ? ""
+      : ` · ${formatDate(marketRateDate).replaceAll(" ", NO_BREAK_SPACE)}`;
 
   return (
     <View style={styles.details}>

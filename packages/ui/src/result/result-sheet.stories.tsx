@@ -3,7 +3,7 @@ import { getLimitProgress } from "@berapa/core/limits/limit-progress";
 import { createMarketTerms } from "@berapa/core/money/conversion-terms";
 import type { Meta, StoryObj } from "@storybook/react-native-web-vite";
 import { fn } from "storybook/test";
-import { STORY_RATE_SET } from "../currencies/story-rate-set";
+import { STORY_RATE_SET } from "../../test/story-rate-set";
 import { ResultSheet } from "./result-sheet";
 
 const scannedPrice = { amount: "45000", currencyCode: "IDR", rawText: "Rp 45.000" };

@@ -8,6 +8,7 @@ import { type Translate, useTranslate } from "../i18n/use-translate";
 import { ScalePressable } from "../primitives/scale-pressable";
 import { DARK_COLORS } from "../theme/colors";
 import { RADIUS, SIZE, SPACE } from "../theme/tokens";
+import { OVERLAY_SURFACE_STYLE } from "./overlay-surface";
 import { OverlayText } from "./overlay-text";
 
 type CurrencyPairChipProps = { sourceCurrency: string; homeCurrency: string; onPress(): void };
@@ -80,7 +81,7 @@ const styles = StyleSheet.create({
     minHeight: SIZE.touchTarget,
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.control,
-    backgroundColor: DARK_COLORS.cameraOverlay,
+    ...OVERLAY_SURFACE_STYLE,
   },
   shrinkable: { flexShrink: 1 },
 });

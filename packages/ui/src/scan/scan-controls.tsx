@@ -10,6 +10,7 @@ import { createThemedStyles } from "../theme/create-themed-styles";
 import { useTheme } from "../theme/theme";
 import { RADIUS } from "../theme/tokens";
 import { IsCompactContext } from "./is-compact-context";
+import { OVERLAY_SURFACE_STYLE } from "./overlay-surface";
 
 export type ShutterStatus = "starting" | "ready" | "reading" | "quotaUsed";
 
@@ -84,7 +85,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADIUS.card,
-    backgroundColor: colors.cameraOverlay,
+    ...OVERLAY_SURFACE_STYLE,
   },
   activeTorch: { backgroundColor: colors.brandTag },
   shutter: {

@@ -6,9 +6,8 @@ import { DARK_COLORS } from "../theme/colors";
 import type { IconComponent } from "../theme/icon";
 import { useTheme } from "../theme/theme";
 import { RADIUS, SIZE, SPACE } from "../theme/tokens";
+import { OVERLAY_SURFACE_STYLE } from "./overlay-surface";
 import { OverlayText } from "./overlay-text";
-
-const HINT_COLORS = { foreground: DARK_COLORS.textOnFill, background: DARK_COLORS.cameraOverlay };
 
 type StatusPillProps = {
   /** "primary" and "warning" report an outcome, and are announced to screen readers. */
@@ -29,13 +28,17 @@ export function StatusPill({
 }: StatusPillProps): ReactElement {
   const { toneColors } = useTheme();
   const isHint = tone === "hint";
-  const { foreground, background } = isHint ? HINT_COLORS : toneColors[tone];
+  const surfaceStyle = isHint
+    ? OVERLAY_SURFACE_STYLE
+    : { backgroundColor: toneColors[tone].background };
+  const foreground = isHint ? DARK_COLORS.textOnFill : toneColors[tone].foreground;
+  const actionStyle = { color: isHint ? DARK_COLORS.primaryText : foreground };
   const textStyle = { color: foreground };
   const fullText = detail ? `${message}. ${detail}` : message;
   useAnnouncement(isHint ? null : fullText);
 
   return (
-    <View style={[styles.pill, { backgroundColor: background }]}>
+    <View style={[styles.pill, surfaceStyle]}>
       <View accessible role={isHint ? undefined : "alert"} style={styles.body}>
         {Icon && <Icon size={20} weight="duotone" color={foreground} />}
         <View style={styles.text}>
@@ -58,7 +61,7 @@ export function StatusPill({
             {action.icon ? (
               <action.icon size={20} color={foreground} />
             ) : (
-              <OverlayText weight="semibold" style={textStyle}>
+              <OverlayText weight="semibold" style={actionStyle}>
                 {action.label}
               </OverlayText>
             )}

@@ -2,13 +2,17 @@ import type { EntryTotals } from "@berapa/core/entries/entry-totals";
 import type { LimitProgress } from "@berapa/core/limits/limit-progress";
 import { type ReactElement, use } from "react";
 import { StyleSheet, View } from "react-native";
+import { listDisplayedTotals } from "../entries/displayed-totals";
 import { useFormatters } from "../i18n/use-formatters";
 import { useTranslate } from "../i18n/use-translate";
 import { MoneyText } from "../money/money-text";
 import { ProgressBar } from "../primitives/progress-bar";
 import { DARK_COLORS } from "../theme/colors";
 import { RADIUS, SPACE } from "../theme/tokens";
+import { useFontScale } from "../theme/use-font-scale";
+import { useIsShortScreen } from "../theme/use-is-short-screen";
 import { IsCompactContext } from "./is-compact-context";
+import { OVERLAY_SURFACE_STYLE } from "./overlay-surface";
 import { OverlayText } from "./overlay-text";
 
 const FILL_COLORS = {
@@ -23,7 +27,10 @@ export function TodayCard({ totals, dailyLimit }: TodayCardProps): ReactElement 
   const t = useTranslate();
   const { formatAmount } = useFormatters();
   const isCompact = use(IsCompactContext);
-  const { homeAmount, homeCurrency, entryCount, unconvertedCount } = totals;
+  const fontScale = useFontScale();
+  const isLimitTextVisible = !useIsShortScreen() || fontScale <= 1;
+  const { homeCurrency, entryCount, unconvertedCount } = totals;
+  const [total] = listDisplayedTotals(totals);
 
   function formatLimit({
     status,
@@ -40,23 +47,24 @@ export function TodayCard({ totals, dailyLimit }: TodayCardProps): ReactElement 
 
   return (
     <View style={[styles.card, isCompact && styles.compactCard]}>
-      <View accessible style={styles.row}>
-        <View style={styles.total}>
+      <View accessible style={[styles.row, isCompact && styles.compactRow]}>
+        <View style={[styles.total, isCompact && styles.compactTotal]}>
           <Caption text={t("common.today")} />
-          <MoneyText
-            amount={homeAmount}
-            currencyCode={homeCurrency}
-            size={isCompact ? "subtitle" : "title"}
-            weight="semibold"
-            color="textOnFill"
-            unitColor="cameraTextSecondary"
-          />
+          {total && (
+            <MoneyText
+              {...total}
+              size={isCompact ? "subtitle" : "title"}
+              weight="semibold"
+              color="textOnFill"
+              unitColor="cameraTextSecondary"
+            />
+          )}
         </View>
-        <View style={styles.details}>
+        <View style={[styles.details, !isCompact && styles.baselineOffset]}>
           {unconvertedCount > 0 && (
             <Caption text={t("scan.today.unconverted", { count: unconvertedCount })} />
           )}
-          {dailyLimit !== null && <Caption text={formatLimit(dailyLimit)} />}
+          {dailyLimit !== null && isLimitTextVisible && <Caption text={formatLimit(dailyLimit)} />}
           {dailyLimit === null && unconvertedCount === 0 && entryCount > 0 && (
             <Caption text={t("common.entryCount", { count: entryCount })} />
           )}
@@ -89,9 +97,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
     borderRadius: RADIUS.card,
-    backgroundColor: DARK_COLORS.cameraOverlay,
+    ...OVERLAY_SURFACE_STYLE,
   },
-  compactCard: { gap: SPACE.xs, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+  compactCard: { gap: SPACE.xs, paddingHorizontal: SPACE.md, paddingVertical: 6 },
   row: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -99,6 +107,9 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: SPACE.md,
   },
+  compactRow: { alignItems: "center" },
   total: { maxWidth: "100%" },
-  details: { maxWidth: "100%", alignItems: "flex-end", paddingBottom: 3 },
+  compactTotal: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
+  details: { maxWidth: "100%", alignItems: "flex-end" },
+  baselineOffset: { paddingBottom: 3 },
 });

@@ -56,8 +56,10 @@ export function Viewfinder({
   const framingBox = calculateFramingBox(previewSize);
   const isShortScreen = useIsShortScreen();
   const isCompact = previewSize.height < MIN_REGULAR_HEIGHT;
-  const gap = isCompact ? SPACE.sm : SPACE.cardPadding;
+  const compactGap = isShortScreen ? SPACE.sm : SPACE.md;
+  const gap = isCompact ? compactGap : SPACE.cardPadding;
   const pinchGesture = Gesture.Pinch()
+    .withTestId("zoom-pinch")
     .runOnJS(true)
     .onChange((event) => onPinch(event.scaleChange));
 

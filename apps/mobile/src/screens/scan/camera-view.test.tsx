@@ -2,6 +2,7 @@ import { advanceTimers, renderApp } from "@berapa/test/support/render-app";
 import { pressButtons, scanPrice } from "@berapa/test/support/scan-actions";
 import { describe, expect, it, jest } from "@jest/globals";
 import { act, screen } from "@testing-library/react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 describe("the camera", () => {
   it("stops on another tab", async () => {
@@ -67,6 +68,16 @@ describe("the camera", () => {
     await pressButtons(user, ...buttonNames);
 
     expect(services.camera.getPreviewProps().zoom).toBe(expected);
+  });
+
+  it("zooms with a pinch", async () => {
+    const { services } = await renderApp();
+
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId("zoom-pinch"), [{ scale: 1 }, { scale: 2 }]),
+    );
+
+    expect(services.camera.getPreviewProps().zoom).toBe(0.5);
   });
 
   it("starts once the user allows it", async () => {

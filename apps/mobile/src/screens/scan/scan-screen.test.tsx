@@ -70,6 +70,16 @@ describe("today's total", () => {
     expect(await screen.findByText("0.00 USD")).toBeOnTheScreen();
   });
 
+  it("is in the source currency, not zero, while nothing is converted", async () => {
+    await renderApp({
+      rateSet: null,
+      entries: [{ sourceAmount: "15000" }],
+      beforeLaunch: ({ connectivity }) => connectivity.setOnline(false),
+    });
+
+    expect(screen.getByText("15,000 IDR")).toBeOnTheScreen();
+  });
+
   it("shows a warning from 80% of the daily limit", async () => {
     await renderApp({ settings: { dailyLimit: "50" }, entries: [{ sourceAmount: "640000" }] });
 

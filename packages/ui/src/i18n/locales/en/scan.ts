@@ -27,7 +27,7 @@ export const scan = {
     total: "Today {{amount}}",
     dailyLimit: "Daily limit",
     remaining: "{{amount}} left of {{limitAmount}}",
-    exceeded: "{{amount}} over {{limitAmount}}",
+    exceeded: "{{amount}} over the limit",
     unconverted_one: "{{count}} entry not converted",
     unconverted_other: "{{count}} entries not converted",
   },

@@ -20,7 +20,7 @@ export const scan: Translation<typeof english> = {
   },
   added: "{{amount}} ditambahkan",
   quota: {
-    ratio: "{{remainingCount}} dari {{dailyCount}}",
+    ratio: "{{remainingCount}}/{{dailyCount}}",
     remaining: "Sisa {{ratio}} pindaian",
     unlimited: "Pindai tanpa batas",
     used: "Pindaian gratis kembali tengah malam",
@@ -30,7 +30,7 @@ export const scan: Translation<typeof english> = {
     total: "Hari ini {{amount}}",
     dailyLimit: "Batas harian",
     remaining: "Sisa {{amount}} dari {{limitAmount}}",
-    exceeded: "Lebih {{amount}} dari {{limitAmount}}",
+    exceeded: "{{amount}} di atas batas",
     unconverted_other: "{{count}} entri belum dikonversi",
   },
   problems: {

@@ -20,7 +20,7 @@ export const scan: Translation<typeof english> = {
   },
   added: "เพิ่ม {{amount}} แล้ว",
   quota: {
-    ratio: "{{remainingCount}} จาก {{dailyCount}}",
+    ratio: "{{remainingCount}}/{{dailyCount}}",
     remaining: "เหลือ {{ratio}} ครั้ง",
     unlimited: "สแกนไม่จำกัด",
     used: "สแกนฟรีได้อีกหลังเที่ยงคืน",
@@ -30,7 +30,7 @@ export const scan: Translation<typeof english> = {
     total: "วันนี้ {{amount}}",
     dailyLimit: "วงเงินรายวัน",
     remaining: "เหลือ {{amount}} จาก {{limitAmount}}",
-    exceeded: "เกิน {{amount}} จาก {{limitAmount}}",
+    exceeded: "เกินวงเงิน {{amount}}",
     unconverted_other: "ยังไม่ได้แปลง {{count}} รายการ",
   },
   problems: {

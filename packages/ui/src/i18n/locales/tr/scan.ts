@@ -30,7 +30,7 @@ export const scan: Translation<typeof english> = {
     total: "Bugün {{amount}}",
     dailyLimit: "Günlük limit",
     remaining: "{{limitAmount}} limitten {{amount}} kaldı",
-    exceeded: "{{limitAmount}} limit {{amount}} aşıldı",
+    exceeded: "Limit {{amount}} aşıldı",
     unconverted_one: "{{count}} kayıt çevrilmedi",
     unconverted_other: "{{count}} kayıt çevrilmedi",
   },
