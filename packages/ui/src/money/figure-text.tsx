@@ -9,6 +9,7 @@ import {
 } from "react-native";
 import type { ColorName } from "../theme/colors";
 import { useTheme } from "../theme/theme";
+import { MAX_FONT_SCALE } from "../theme/tokens";
 import { FONT_FAMILIES, type FontWeight } from "../theme/typography";
 import { useFontScale } from "../theme/use-font-scale";
 import { calculateTextWidth, fitFontSizes } from "./text-width";
@@ -32,6 +33,8 @@ export type FigureAppearance = {
   color?: ColorName;
   unitColor?: ColorName;
   weight?: FontWeight;
+  /** Defaults to the compact cap for "result" and "total", which are already large. */
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -49,10 +52,13 @@ export function FigureText({
   color = "textPrimary",
   unitColor = "textSecondary",
   weight,
+  maxFontScale = size === "result" || size === "total"
+    ? MAX_FONT_SCALE.compact
+    : MAX_FONT_SCALE.default,
   style,
 }: FigureTextProps): ReactElement {
   const { colors } = useTheme();
-  const fontScale = useFontScale();
+  const fontScale = Math.min(useFontScale(), maxFontScale);
   const [availableWidth, setAvailableWidth] = useState(Number.POSITIVE_INFINITY);
 
   const { figureSize, unitSize, lineHeight, weight: defaultWeight } = FIGURE_SIZES[size];
