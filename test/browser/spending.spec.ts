@@ -31,6 +31,15 @@ test("a swipe reveals Delete, which removes the entry from the total", async ({ 
   await expect(page.getByRole("button", { name: "Sarong" })).toHaveCount(0);
 });
 
+test("a swipe closes the row that was open", async ({ page }) => {
+  await openApp(page, { url: "/total", entries: BASKET_ENTRIES });
+
+  await swipeLeft(page.getByRole("button", { name: "Sarong" }));
+  await swipeLeft(page.getByRole("button", { name: "Kopi Bali" }));
+
+  await expect(page.getByRole("button", { name: "Delete" })).toHaveCount(1);
+});
+
 test("a swiped row is closed when the list recycles it", async ({ page }) => {
   await openApp(page, { url: "/total", entries: createDailyEntries(80) });
   await swipeLeft(page.getByRole("button", { name: "(0 days ago)" }));

@@ -6,7 +6,9 @@ import {
   MIN_QUANTITY,
 } from "@berapa/core/entries/entry";
 import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { useTranslate } from "../i18n/use-translate";
+import { AppText } from "../primitives/app-text";
 import { ButtonRow } from "../primitives/button-row";
 import { DropdownChip } from "../primitives/dropdown-chip";
 import { Stepper } from "../primitives/stepper";
@@ -15,6 +17,7 @@ import { ConversionCard } from "../result/conversion-card";
 import { PriceHeader } from "../result/price-header";
 import { Sheet } from "../shell/sheet";
 import { Banner } from "../states/banner";
+import { SPACE } from "../theme/tokens";
 import { CategoryPicker } from "./category-picker";
 import { useDateLabels } from "./use-date-labels";
 
@@ -59,13 +62,6 @@ export function EntryEditorSheet({
       isOpen
       title={t("entry.editorTitle")}
       hasCloseButton
-      headerTrailing={
-        <DropdownChip
-          label={dateLabel}
-          aria-label={t("entry.changeDate", { date: dateLabel })}
-          onPress={onEditDate}
-        />
-      }
       footer={
         <ButtonRow
           secondaryAction={{
@@ -77,6 +73,30 @@ export function EntryEditorSheet({
         />
       }
     >
+      {/* The note comes first, so that it stays above the keyboard on a short screen. */}
+      <View style={styles.fields}>
+        <View style={styles.noteField}>
+          <TextField
+            label={t("entry.note")}
+            placeholder={t("entry.notePlaceholder")}
+            value={entry.note ?? ""}
+            maxLength={MAX_NOTE_LENGTH}
+            onChangeText={(note) => onChange({ note })}
+          />
+        </View>
+        <View style={styles.dateField}>
+          <AppText variant="label" color="textSecondary">
+            {t("entry.date")}
+          </AppText>
+          <View style={styles.dateControl}>
+            <DropdownChip
+              label={dateLabel}
+              aria-label={t("entry.changeDate", { date: dateLabel })}
+              onPress={onEditDate}
+            />
+          </View>
+        </View>
+      </View>
       {datePicker}
       {isMovedToLockedDate && (
         <Banner
@@ -107,13 +127,13 @@ export function EntryEditorSheet({
         selectedCategory={entry.category}
         onSelect={(category) => onChange({ category })}
       />
-      <TextField
-        label={t("entry.note")}
-        placeholder={t("entry.notePlaceholder")}
-        value={entry.note ?? ""}
-        maxLength={MAX_NOTE_LENGTH}
-        onChangeText={(note) => onChange({ note })}
-      />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
+  noteField: { flexGrow: 1, flexBasis: 160 },
+  dateField: { gap: SPACE.xs },
+  dateControl: { flexGrow: 1, flexDirection: "row" },
+});

@@ -1,5 +1,6 @@
 import type { Entry } from "@berapa/core/entries/entry";
-import type { ReactElement } from "react";
+import { type ReactElement, useRef } from "react";
+import type { SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { getSegmentPosition } from "../primitives/card-segment";
 import { PagedList, type PagedListOptions } from "./paged-list";
 import { type EntryHandlers, SwipeableEntryRow } from "./swipeable-entry-row";
@@ -16,6 +17,7 @@ export function EntryList({
   ...listOptions
 }: EntryListProps): ReactElement {
   const { getShortLabel } = useDateLabels(today);
+  const lastSwipedRowRef = useRef<SwipeableMethods>(null);
   return (
     <PagedList
       {...listOptions}
@@ -24,6 +26,7 @@ export function EntryList({
       renderItem={({ item: entry, index }) => (
         <SwipeableEntryRow
           entry={entry}
+          lastSwipedRowRef={lastSwipedRowRef}
           position={getSegmentPosition(index, entries.length)}
           dateLabel={entry.localDate === today ? undefined : getShortLabel(entry.localDate)}
           onEditEntry={onEditEntry}

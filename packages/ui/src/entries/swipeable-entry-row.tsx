@@ -1,6 +1,6 @@
 import type { Entry } from "@berapa/core/entries/entry";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
-import { memo, type ReactElement, useLayoutEffect, useRef, useState } from "react";
+import { memo, type ReactElement, type RefObject, useLayoutEffect, useRef, useState } from "react";
 import { type AccessibilityActionEvent, Pressable } from "react-native";
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -24,6 +24,8 @@ type SwipeableEntryRowProps = EntryHandlers & {
   entry: Entry;
   position: SegmentPosition;
   dateLabel?: string;
+  /** Shared by the rows of a list, so that a swipe closes the row that was open. */
+  lastSwipedRowRef: RefObject<SwipeableMethods | null>;
 };
 
 /** A swipe to the left reveals Delete, which screen readers get as an action of the row. */
@@ -31,6 +33,7 @@ export const SwipeableEntryRow = memo(function SwipeableEntryRow({
   entry,
   position,
   dateLabel,
+  lastSwipedRowRef,
   onEditEntry,
   onDeleteEntry,
 }: SwipeableEntryRowProps): ReactElement {
@@ -46,6 +49,14 @@ export const SwipeableEntryRow = memo(function SwipeableEntryRow({
       setSwipedEntryId(null);
     }
   }, [swipedEntryId, entry.id]);
+
+  function handleSwipeStart(): void {
+    if (lastSwipedRowRef.current !== swipeableRef.current) {
+      lastSwipedRowRef.current?.close();
+      lastSwipedRowRef.current = swipeableRef.current;
+    }
+    setSwipedEntryId(entry.id);
+  }
 
   function handlePress(): void {
     if (!isSwiped) {
@@ -64,7 +75,7 @@ export const SwipeableEntryRow = memo(function SwipeableEntryRow({
       <ReanimatedSwipeable
         ref={swipeableRef}
         overshootRight={false}
-        onSwipeableOpenStartDrag={() => setSwipedEntryId(entry.id)}
+        onSwipeableOpenStartDrag={handleSwipeStart}
         onSwipeableWillClose={() => setSwipedEntryId(null)}
         renderRightActions={() => (
           <DeleteAction isRevealed={isSwiped} onPress={() => onDeleteEntry(entry)} />

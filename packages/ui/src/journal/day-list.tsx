@@ -1,7 +1,8 @@
 import type { JournalDay } from "@berapa/core/journal/journal-days";
 import type { ListRenderItemInfo } from "@shopify/flash-list";
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useMemo, useRef } from "react";
 import { StyleSheet } from "react-native";
+import type { SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { CompactTotal } from "../entries/compact-total";
 import { PagedList, type PagedListOptions } from "../entries/paged-list";
 import { type EntryHandlers, SwipeableEntryRow } from "../entries/swipeable-entry-row";
@@ -26,6 +27,7 @@ export function DayList({
 }: DayListProps): ReactElement {
   const t = useTranslate();
   const { getDayHeading } = useDateLabels(today);
+  const lastSwipedRowRef = useRef<SwipeableMethods>(null);
   const items = useMemo(() => days.flatMap(createDayListItems), [days]);
 
   function renderItem({ item, index }: ListRenderItemInfo<DayListItem>): ReactElement {
@@ -46,6 +48,7 @@ export function DayList({
         return (
           <SwipeableEntryRow
             entry={item.entry}
+            lastSwipedRowRef={lastSwipedRowRef}
             position={item.position}
             onEditEntry={onEditEntry}
             onDeleteEntry={onDeleteEntry}

@@ -37,6 +37,6 @@ export function ChartAxis({ bars, period, today }: ChartAxisProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  axis: { height: SPACE.xl },
+  axis: { height: SPACE.xl, marginBottom: SPACE.xxs },
   label: { position: "absolute", top: 6, width: LABEL_WIDTH },
 });

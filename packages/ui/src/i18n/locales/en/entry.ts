@@ -3,6 +3,7 @@ export const entry = {
   price: "Price",
   note: "Note",
   notePlaceholder: "What was it?",
+  date: "Date",
   changeDate: "Change date: {{date}}",
   lockedDate: {
     title: "That day is older than a week",

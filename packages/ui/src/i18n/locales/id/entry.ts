@@ -6,6 +6,7 @@ export const entry: Translation<typeof english> = {
   price: "Harga",
   note: "Catatan",
   notePlaceholder: "Untuk apa?",
+  date: "Tanggal",
   changeDate: "Ubah tanggal: {{date}}",
   lockedDate: {
     title: "Hari itu lebih dari seminggu lalu",

@@ -6,6 +6,7 @@ export const entry: Translation<typeof english> = {
   price: "ราคา",
   note: "โน้ต",
   notePlaceholder: "ซื้ออะไร",
+  date: "วันที่",
   changeDate: "เปลี่ยนวันที่: {{date}}",
   lockedDate: {
     title: "วันนั้นเก่ากว่าหนึ่งสัปดาห์",

@@ -6,6 +6,7 @@ export const entry: Translation<typeof english> = {
   price: "Fiyat",
   note: "Not",
   notePlaceholder: "Ne aldınız?",
+  date: "Tarih",
   changeDate: "Tarihi değiştir: {{date}}",
   lockedDate: {
     title: "Bu tarih bir haftadan eski",

@@ -22,7 +22,7 @@ export const summaries: Translation<typeof english> = {
   lockedMessage: "Günlük harcama ve kategoriler, haftalık ya da aylık.",
   unlock: "Pro ile kilidi aç",
   remaining: "{{limit}} limitten {{amount}} kaldı",
-  excess: "{{limit}} limiti {{amount}} aşıldı",
+  excess: "Limit {{limit}}, aşım {{amount}}",
   dailyAverage: "Günde {{amount}}",
   chart: {
     label: "Günlük harcama",
