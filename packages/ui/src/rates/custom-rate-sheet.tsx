@@ -12,6 +12,7 @@ import type { ButtonProps } from "../primitives/button";
 import { ButtonRow } from "../primitives/button-row";
 import { Sheet, type SheetProps } from "../shell/sheet";
 import { SPACE } from "../theme/tokens";
+import { useIsShortScreen } from "../theme/use-is-short-screen";
 import { ExchangeField } from "./exchange-field";
 import {
   applyExchangeKey,
@@ -49,6 +50,8 @@ export function CustomRateSheet({
   const [activeSide, setActiveSide] = useState<ExchangeSide>("paid");
   const formError = getExchangeFormError(form, homeCurrency);
   const isStored = onRemove !== undefined;
+  // A header that holds only the title gives its height to the keypad on a short screen.
+  const isTitleHidden = useIsShortScreen() && !isStored && sheetProps.subtitle === undefined;
 
   function handleKeyPress(key: KeypadKey): void {
     const nextForm = applyExchangeKey(form, activeSide, key);
@@ -83,6 +86,7 @@ export function CustomRateSheet({
     <Sheet
       isOpen
       title={t("rates.custom.title")}
+      isTitleHidden={isTitleHidden}
       hasCloseButton={isStored}
       footer={<ButtonRow secondaryAction={secondaryAction} primaryAction={getPrimaryAction()} />}
       {...sheetProps}

@@ -47,7 +47,7 @@ export const rates: Translation<typeof english> = {
     paidCurrency: "สกุลเงินที่จ่าย",
     receivedCurrency: "สกุลเงินที่ได้รับ",
     next: "ถัดไป",
-    saveAnyway: "บันทึกต่อไป",
+    saveAnyway: "ยืนยันบันทึก",
     yourRate: "อัตราของคุณ",
     better: "ดีกว่าตลาด {{percent}}",
     worse: "แย่กว่าตลาด {{percent}}",
