@@ -4,7 +4,8 @@ import { SIGN_CLASSES } from "@berapa/ocr/glyphs/glyph-classes";
 import { appendGlyphHead, WEIGHTS_URL } from "../models/glyph-head";
 import { createRandom } from "../tags/drawing/random";
 import { loadFontFamilies } from "./lines/font-families";
-import { LINE_SETS, renderLine } from "./lines/render-line";
+import { LINE_SETS } from "./lines/line-sets";
+import { renderLine } from "./lines/render-line";
 import { loadRecognizer } from "./recognizer-session";
 import { type Outcome, scoreLine } from "./score-line";
 

@@ -11,7 +11,8 @@ import {
 import { createRandom } from "../tags/drawing/random";
 import { type Example, writeShard } from "./feature-store";
 import { loadFontFamilies } from "./lines/font-families";
-import { LINE_SETS, type LineSet, renderLine } from "./lines/render-line";
+import { LINE_SETS, type LineSet } from "./lines/line-sets";
+import { renderLine } from "./lines/render-line";
 import { loadRecognizer } from "./recognizer-session";
 
 const LINES_PER_SHARD = 2000;
@@ -29,7 +30,7 @@ const [featureDirectory, setName, ...seedArguments] = process.argv.slice(2);
 const lineSet = LINE_SETS.find(({ name }) => name === setName);
 const seeds = seedArguments.map(Number);
 if (!featureDirectory || !lineSet || seeds.length === 0 || !seeds.every(Number.isInteger)) {
-  throw new Error("Usage: npm run extract -- FEATURE_DIRECTORY loose|worn SEED...");
+  throw new Error("Usage: npm run extract -- FEATURE_DIRECTORY loose|worn|distractor SEED...");
 }
 const families = loadFontFamilies("training");
 const runRecognizer = await loadRecognizer(appendFeatureOutput);

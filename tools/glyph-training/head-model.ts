@@ -6,7 +6,7 @@ import {
   PROJECTION_LAYER,
 } from "../models/glyph-head";
 import type { Random } from "../tags/drawing/random";
-import { multiplyMatrices } from "./multiply-matrices";
+import { multiplyFeatures, multiplyMatrices } from "./multiply-matrices";
 
 /** `kernel` has the shape [kernelWidth × input features, output channels]. */
 type Layer = { kernel: tf.Tensor; bias: tf.Tensor; kernelWidth: number };
@@ -64,19 +64,24 @@ export function computeLogits(
   features: tf.Tensor,
   stepMask: tf.Tensor,
 ): tf.Tensor {
-  let hidden = features;
-  for (const layer of getHiddenLayers(model)) {
-    hidden = tf.mul(tf.relu(applyLayer(layer, hidden)), stepMask);
+  function activate(input: tf.Tensor): tf.Tensor {
+    return tf.mul(tf.relu(input), stepMask);
+  }
+
+  const { kernel, bias } = foldStandardization(model);
+  let hidden = activate(tf.add(multiplyFeatures(features, kernel), bias));
+  for (const layer of model.contextLayers) {
+    hidden = activate(applyLayer(layer, hidden));
   }
   return applyLayer(model.outputLayer, hidden);
 }
 
-/** The standardization is folded into the projection, so the layers take raw features. */
-function getHiddenLayers(model: HeadModel): Layer[] {
+/** Returns the projection layer for raw features. */
+function foldStandardization(model: HeadModel): Layer {
   const { projectionLayer, featureMean, featureDeviation } = model;
   const kernel = tf.div(projectionLayer.kernel, tf.transpose(featureDeviation));
   const bias = tf.sub(projectionLayer.bias, tf.squeeze(tf.matMul(featureMean, kernel)));
-  return [{ ...projectionLayer, kernel, bias }, ...model.contextLayers];
+  return { ...projectionLayer, kernel, bias };
 }
 
 /** A convolution as a matrix product, because the WASM backend has no gradient for conv2d kernels. */
@@ -99,7 +104,7 @@ function concatenateWindows(input: tf.Tensor, kernelWidth: number): tf.Tensor {
 
 /** Returns the weights in the format of WEIGHTS_URL. */
 export function serializeWeights(model: HeadModel): Buffer {
-  const tensors = [...getHiddenLayers(model), model.outputLayer].flatMap(
+  const tensors = [foldStandardization(model), ...model.contextLayers, model.outputLayer].flatMap(
     ({ kernel, bias, kernelWidth }) => [
       tf.transpose(tf.reshape(kernel, [kernelWidth, -1, bias.size])),
       bias,

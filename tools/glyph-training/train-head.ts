@@ -16,7 +16,7 @@ import {
 } from "./head-model";
 
 const SEED = 1;
-const DEFAULT_ITERATION_COUNT = 10_000;
+const DEFAULT_ITERATION_COUNT = 9000;
 const LINES_PER_BATCH = 24;
 const STANDARDIZATION_LINE_COUNT = 400;
 const PEAK_LEARNING_RATE = 0.002;

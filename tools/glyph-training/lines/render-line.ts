@@ -6,23 +6,11 @@ import { layOutText, type TextLayout } from "../../tags/drawing/text-layout";
 import { drawLineScene, SCENE_MARGIN } from "./draw-line-scene";
 import { type FontFamily, pickLineFont } from "./font-families";
 import { labelSteps } from "./label-steps";
-import { createLineSpans, type LabelledSpan } from "./line-spans";
+import type { LineSet } from "./line-sets";
+import type { LabelledSpan } from "./line-spans";
 
 /** `labels` has one entry per time step. */
 export type RenderedLine = { image: PlanarImage; labels: number[] };
-
-/** The ratios are fractions of the crop's height. Each line takes one of `maxPaddingRatios`. */
-export type LineSet = {
-  name: string;
-  minDigitHeightRatio: number;
-  maxPaddingRatios: number[];
-  isWorn: boolean;
-};
-
-export const LINE_SETS: LineSet[] = [
-  { name: "loose", minDigitHeightRatio: 0.44, maxPaddingRatios: [0.3, 1], isWorn: false },
-  { name: "worn", minDigitHeightRatio: 0.58, maxPaddingRatios: [0.15, 0.3, 0.8], isWorn: true },
-];
 
 const INPUT_HEIGHT = 48;
 const STEP_WIDTH = 8;
@@ -34,11 +22,11 @@ const MIN_GLYPH_HEIGHT = 9;
 /** Renders a random line and crops it as loosely and inexactly as the detector does. */
 export async function renderLine(
   families: readonly FontFamily[],
-  { minDigitHeightRatio, maxPaddingRatios, isWorn }: LineSet,
+  { createSpans, minDigitHeightRatio, maxPaddingRatios, maxBlurRatio, isWorn }: LineSet,
   random: Random,
 ): Promise<RenderedLine> {
   const getFont = pickLineFont(families, random);
-  const spans = createLineSpans(getFont, random);
+  const spans = createSpans(getFont, random);
   const layout = layOutText(spans, random.getBoolean(0.4) ? random.getNumber(-0.08, 0.15) : 0);
   const priceSpans = spans.filter((span) => !span.isNeighbor);
   const minSpanHeight = Math.min(...priceSpans.map((span) => span.height ?? 1));
@@ -47,7 +35,8 @@ export async function renderLine(
   const scale = { x: digitHeight * stretch, y: digitHeight };
 
   const scene = drawLineScene({ layout, scale, getFont, isWorn }, random);
-  const effects = pickCameraEffects(minSpanHeight * Math.min(scale.x, scale.y), random);
+  const maxBlurRadius = maxBlurRatio * minSpanHeight * Math.min(scale.x, scale.y);
+  const effects = pickCameraEffects(maxBlurRadius, random);
   const frame = await decodeFrame(capturePhoto(scene, effects, random));
 
   const height = 1 / random.getNumber(minDigitHeightRatio, MAX_DIGIT_HEIGHT_RATIO);
@@ -74,9 +63,9 @@ export async function renderLine(
   };
 }
 
-function pickCameraEffects(minGlyphHeight: number, random: Random): CameraEffects {
+function pickCameraEffects(maxBlurRadius: number, random: Random): CameraEffects {
   return {
-    blurRadius: minGlyphHeight * random.getNumber(0, random.getBoolean(0.3) ? 0.08 : 0.04),
+    blurRadius: random.getNumber(0, random.getBoolean(0.3) ? maxBlurRadius : maxBlurRadius / 2),
     exposure: random.getBoolean(0.3) ? random.getNumber(0.4, 1) : 1,
     lightFalloff: random.getNumber(-0.15, 0.3),
     noiseAmplitude: random.getNumber(0, 10),

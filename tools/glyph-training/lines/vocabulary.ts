@@ -37,6 +37,10 @@ export function pickSuffix(random: Random): string {
   return random.pickItem(random.getBoolean(0.2) ? THAI_WORDS : SUFFIXES);
 }
 
+export function pickThaiWord(random: Random): string {
+  return random.pickItem(THAI_WORDS);
+}
+
 export function createWord(random: Random): string {
   const letters = [...random.pickItem(ALPHABETS)];
   return Array.from({ length: random.getInteger(2, 7) }, () => random.pickItem(letters)).join("");
