@@ -2,6 +2,7 @@ import { createDeviceCamera } from "@berapa/mobile/platform/camera/device-camera
 import { getCoverBounds, getFrameCrop } from "@berapa/mobile/platform/camera/frame-crop";
 import { registerApp } from "@berapa/mobile/register-app";
 import { registerRootComponent } from "expo";
+import { TextInput } from "react-native";
 import { DevShell } from "../panel/dev-shell";
 import { createDevServices } from "../services/create-dev-services";
 import { DEV_SETTINGS_KEY } from "../settings/dev-settings";
@@ -10,8 +11,8 @@ import { BrowserDatePicker } from "./browser-date-picker";
 import { browserFiles } from "./browser-files";
 import { createBrowserTextRecognizer } from "./browser-text-recognizer";
 import { cropImage, pickPhoto } from "./canvas-images";
-import { installPolyfills } from "./polyfills";
 import { MIN_PREVIEW_PAGE_WIDTH, PreviewPage } from "./preview-page";
+import { simulateFontScale } from "./simulate-font-scale";
 
 function handleKeyDown(event: KeyboardEvent): void {
   if (event.ctrlKey && event.key === ".") {
@@ -45,7 +46,12 @@ function registerBrowserApp(isEmbedded: boolean): void {
   ));
 }
 
-installPolyfills();
+// BottomSheetTextInput calls this on blur, and react-native-web lacks it.
+Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+if (window.simulatedFontScale !== undefined) {
+  simulateFontScale(window.simulatedFontScale);
+}
 window.addEventListener("keydown", handleKeyDown, { capture: true });
 window.addEventListener("storage", handleStorageChange);
 

@@ -1,16 +1,6 @@
-import type { Rectangle } from "@berapa/core/recognition/geometry";
-import type { TextLine, TextRecognizer } from "@berapa/core/recognition/text-recognizer";
+import type { TextRecognizer } from "@berapa/core/recognition/text-recognizer";
 import { createBundledTextRecognizer } from "@berapa/mobile/platform/recognition/bundled-text-recognizer";
 import type { OnnxRuntime } from "@berapa/ocr/runtime/onnx-runtime";
-
-declare global {
-  interface Window {
-    /** Defined by the script of onnxruntime-web. */
-    ort: OnnxRuntime;
-    /** Exposed by a browser test that scripts the recognized text. */
-    getScriptedLines?: (framingBox: Rectangle) => Promise<TextLine[]>;
-  }
-}
 
 /** Loads the prebuilt script that metro.config.js copies to the dev server's public directory. */
 function loadWebOnnxRuntime(): Promise<OnnxRuntime> {

@@ -1,7 +1,4 @@
 import { spawnSync } from "node:child_process";
-import { mkdtempSync } from "node:fs";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import { z } from "zod";
 import { parseScreenshotOptions, USAGE } from "./screenshot-options";
 
@@ -18,7 +15,8 @@ const { status } = spawnSync(
     "test",
     "--project=screenshots",
     `--workers=${options.workers}`,
-    `--output=${mkdtempSync(join(tmpdir(), "berapa-screenshots-"))}`,
+    // Playwright empties this directory, so concurrent runs must not share it.
+    `--output=test-results/screenshots-${process.pid}`,
   ],
   { stdio: "inherit", env: { ...process.env, SCREENSHOT_OPTIONS: JSON.stringify(options) } },
 );

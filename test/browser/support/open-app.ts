@@ -55,13 +55,9 @@ async function emulatePhone(page: Page, { theme, textScale }: OpenAppOptions): P
     insets: isEdgeToEdge ? { top: 47, bottom: 34 } : { top: 20, bottom: 0 },
   });
   await page.emulateMedia({ colorScheme: theme });
-  if (textScale !== undefined) {
-    await page.addInitScript((percentage) => {
-      const styleSheet = new CSSStyleSheet();
-      styleSheet.replaceSync(`html { text-size-adjust: ${percentage}% !important }`);
-      document.adoptedStyleSheets.push(styleSheet);
-    }, textScale * 100);
-  }
+  await page.addInitScript((simulatedFontScale) => {
+    Object.assign(window, { simulatedFontScale });
+  }, textScale);
 }
 
 async function updateDevSettings(page: Page, changes: Partial<DevSettings>): Promise<void> {

@@ -3,7 +3,7 @@ import { basename, join } from "node:path";
 import type { LanguageCode } from "@berapa/core/settings/language";
 import { createI18n } from "@berapa/ui/i18n/create-i18n";
 import type { Translate } from "@berapa/ui/i18n/use-translate";
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import { type OpenAppOptions, type OpenedApp, openApp } from "./open-app";
 
 const SCENARIO_DIRECTORY = join(__dirname, "../../scenarios");
@@ -51,6 +51,19 @@ export async function waitUntilIdle(page: Page): Promise<void> {
   );
 }
 
+/** Returns an array that receives the page's uncaught exceptions and console errors. */
+function collectErrors(page: Page): string[] {
+  const errorMessages: string[] = [];
+  page.on("pageerror", (error) => errorMessages.push(error.message));
+  page.on("console", (message) => {
+    if (message.type() === "error") {
+      errorMessages.push(message.text());
+    }
+  });
+  return errorMessages;
+}
+
+/** Fails when the page reports an error, unless the scenario injects a render error. */
 export async function runScenario(
   page: Page,
   scenario: Scenario,
@@ -58,8 +71,12 @@ export async function runScenario(
 ): Promise<void> {
   const settings = { language: language ?? ("system" as const), ...scenario.options?.settings };
   const { t } = createI18n(settings.language === "system" ? "en" : settings.language);
+  const errorMessages = collectErrors(page);
   await page.emulateMedia({ reducedMotion: "reduce" });
   const app = await openApp(page, { ...displayOptions, ...scenario.options, settings });
   await scenario.runSteps?.({ page, app, t });
   await waitUntilIdle(page);
+  if (scenario.options?.devSettings?.cameraBehavior !== "throwing") {
+    expect(errorMessages).toEqual([]);
+  }
 }
