@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs";
-import { fileURLToPath } from "node:url";
+import { createRequire } from "node:module";
+import path from "node:path";
 import type { TextRecognizer } from "@berapa/core/recognition/text-recognizer";
 import { createTextRecognizer } from "@berapa/ocr/create-text-recognizer";
 import type { OnnxRuntime } from "@berapa/ocr/runtime/onnx-runtime";
@@ -7,10 +8,10 @@ import * as nodeRuntime from "onnxruntime-node";
 
 export const SINGLE_THREAD_OPTIONS = { intraOpNumThreads: 1, interOpNumThreads: 1 };
 
-const MODEL_DIRECTORY = new URL("../../apps/mobile/assets/models/", import.meta.url);
+const APP_MANIFEST_PATH = createRequire(import.meta.url).resolve("@berapa/mobile/package.json");
 
 function getModelPath(fileName: string): string {
-  return fileURLToPath(new URL(fileName, MODEL_DIRECTORY));
+  return path.join(path.dirname(APP_MANIFEST_PATH), "assets/models", fileName);
 }
 
 /** The app's recognizer and models under Node, on one thread. */

@@ -1,6 +1,7 @@
 import type { Frame, TextLine, TextRecognizer } from "@berapa/core/recognition/text-recognizer";
-import { type Models, recognizeLines } from "./recognize-lines";
+import { recognizeLines } from "./recognize-lines";
 import { loadModel } from "./runtime/load-model";
+import type { Models } from "./runtime/models";
 import type { OnnxRuntime, OnnxSessionOptions } from "./runtime/onnx-runtime";
 
 /** File paths or URLs, as the runtime's `InferenceSession.create` accepts them. */

@@ -1,48 +1,76 @@
-import type { Frame, TextCharacter, TextLine } from "@berapa/core/recognition/text-recognizer";
+import { isSecondaryPrice } from "@berapa/core/price-parsing/secondary-prices";
+import { isCenterInside } from "@berapa/core/price-selection/box-geometry";
+import { findCandidates } from "@berapa/core/price-selection/find-candidates";
+import { getWeightedHeight } from "@berapa/core/price-selection/find-dominant-candidate";
+import type { PriceCandidate } from "@berapa/core/price-selection/price-candidate";
+import type { Frame, TextLine } from "@berapa/core/recognition/text-recognizer";
 import { detectRegions } from "./detection/detect-regions";
 import { mergeRegions } from "./detection/merge-regions";
-import { createSubregion, getBoundingBox, type Region } from "./image/region";
-import { sampleRegion } from "./image/sample-region";
-import type { RunModel } from "./runtime/load-model";
+import { getBoundingBox, type Region } from "./image/region";
+import { ASSUMED_SOURCE_CURRENCY } from "./lines/find-prices";
+import { readLine } from "./lines/read-line";
+import type { Models } from "./runtime/models";
 
-export type Models = {
-  runDetection: RunModel;
-  runRecognition: RunModel;
-  dictionary: readonly string[];
-};
+// The longest side of the detector's input, in pixels.
+const FIRST_DETECTION_SIDE = 320;
+const SECOND_DETECTION_SIDE = 448;
 
+/** A region lower than this fraction of a price's digits holds no text that could compete. */
+const MIN_COMPETING_HEIGHT = 0.9;
+/** Bounds the time spent on a full page of text. */
+const MAX_LINE_COUNT = 30;
+
+/**
+ * Returns the lines of `frame` that can affect which price is selected. The detector sometimes
+ * misses a short or decorated price, so without a clear result it runs again at another scale.
+ */
 export async function recognizeLines(models: Models, frame: Frame): Promise<TextLine[]> {
-  const regions = mergeRegions(await detectRegions(models.runDetection, frame, 320));
-  const lines: TextLine[] = [];
-  for (const region of regions.slice(0, 8)) {
-    lines.push(await readLine(models, frame, region));
-  }
-  return lines.filter((line) => line.text !== "");
+  const lines = await readCompetingLines(models, frame, FIRST_DETECTION_SIDE, []);
+  const hasMainPrice = findFrameCandidates(lines, frame).some(isLikelyMainPrice);
+  return hasMainPrice ? lines : readCompetingLines(models, frame, SECOND_DETECTION_SIDE, lines);
 }
 
-async function readLine(models: Models, frame: Frame, region: Region): Promise<TextLine> {
-  const stepCount = Math.max(2, Math.round((6 * region.width) / region.height));
-  const image = sampleRegion(frame, region, { width: stepCount * 8, height: 48 });
-  const getOutput = await models.runRecognition(image);
-  const characters: TextCharacter[] = [];
-  let previousIndex = 0;
-  for (let step = 0; step < stepCount; step++) {
-    const confidence = getOutput("characterProbabilities")[step] ?? 0;
-    const index = getOutput("characterIndices")[step] ?? 0;
-    if (index !== 0 && index !== previousIndex) {
-      const left = ((step - 0.5) / stepCount - 0.5) * region.width;
-      const right = ((step + 1.5) / stepCount - 0.5) * region.width;
-      const bottom = 0.35 * region.height;
-      const box = getBoundingBox(createSubregion(region, { left, right, top: -bottom, bottom }));
-      const text = models.dictionary[index]?.charAt(0) ?? " ";
-      characters.push({ text, confidence, box, isSmall: false, defect: null });
+/** Adds lines to `knownLines`, tallest first, until the rest are too small to be the price. */
+async function readCompetingLines(
+  models: Models,
+  frame: Frame,
+  detectionSide: number,
+  knownLines: readonly TextLine[],
+): Promise<TextLine[]> {
+  const regions = mergeRegions(await detectRegions(models.runDetection, frame, detectionSide));
+  const lines = [...knownLines];
+  for (const region of regions.filter(
+    (other) => !knownLines.some((line) => isAlreadyRead(other, line)),
+  )) {
+    const priceHeight = Math.max(0, ...findFrameCandidates(lines, frame).map(getWeightedHeight));
+    if (region.height < MIN_COMPETING_HEIGHT * priceHeight || lines.length >= MAX_LINE_COUNT) {
+      break;
     }
-    previousIndex = index;
+    lines.push(
+      await readLine(
+        { models, frame, region },
+        regions.filter((other) => other !== region),
+      ),
+    );
   }
-  return {
-    text: characters.map((character) => character.text).join(""),
-    box: getBoundingBox(region),
-    confidence: Math.min(...characters.map((character) => character.confidence)),
-    characters,
-  };
+  return lines;
+}
+
+function findFrameCandidates(lines: TextLine[], { framingBox }: Frame): PriceCandidate[] {
+  return findCandidates(lines, framingBox, ASSUMED_SOURCE_CURRENCY);
+}
+
+function isLikelyMainPrice({ expression, digits }: PriceCandidate): boolean {
+  return (
+    (digits.length > 2 || expression.multiplier > 1) &&
+    !isSecondaryPrice(expression) &&
+    digits.every(({ defect }) => defect !== "struckThrough")
+  );
+}
+
+function isAlreadyRead(region: Region, line: TextLine): boolean {
+  const box = getBoundingBox(region);
+  return (
+    isCenterInside(box, line.box) && (/\d/.test(line.text) || box.width < 1.2 * line.box.width)
+  );
 }

@@ -1,8 +1,9 @@
 import { MAX_AMOUNT } from "../money/money";
 import { computeAmount } from "../price-parsing/compute-amount";
 import type { CurrencyMark } from "../price-parsing/currency-marks";
-import { normalizePriceText, SUPERSCRIPT_DIGITS } from "../price-parsing/normalize-price-text";
+import { normalizePriceText } from "../price-parsing/normalize-price-text";
 import { type ParsedNumber, parseLine } from "../price-parsing/parse-line";
+import { getParserText } from "../price-parsing/parser-text";
 import { resolveCurrency } from "../price-parsing/resolve-currency";
 import type { Token } from "../price-parsing/tokenize-line";
 import type { Rectangle } from "../recognition/geometry";
@@ -11,14 +12,19 @@ import { getBoundingBox, isCenterInside } from "./box-geometry";
 import type { PriceCandidate } from "./price-candidate";
 import type { PriceReading } from "./price-reading";
 
-function getParserText(line: TextLine): string {
-  return line.text.replace(/\d/g, (digit, index: number) =>
-    line.characters[index]?.isSmall ? SUPERSCRIPT_DIGITS.charAt(Number(digit)) : digit,
-  );
-}
+/** Lower than for digits: a letter shares its probability with its other case. */
+const MIN_MARK_CONFIDENCE = 0.5;
 
 function getCharacters(line: TextLine, token: Token): TextCharacter[] {
   return line.characters.slice(token.startIndex, token.endIndex);
+}
+
+export function isConfidentMark(line: TextLine, token: Token): boolean {
+  return getCharacters(line, token).every(({ confidence }) => confidence >= MIN_MARK_CONFIDENCE);
+}
+
+function isCutOff(line: TextLine, token: Token): boolean {
+  return getCharacters(line, token).some(({ defect }) => defect === "cutOff");
 }
 
 function getDigits(line: TextLine, tokens: Token[]): TextCharacter[] {
@@ -59,12 +65,13 @@ export function findCandidates(
 ): PriceCandidate[] {
   const parsedLines = lines.map((line) => ({
     line,
-    ...parseLine(getParserText(line), sourceCurrency),
+    ...parseLine(getParserText(line.characters), sourceCurrency),
   }));
   const frameMarks = new Set<CurrencyMark>(
     parsedLines.flatMap(({ line, standaloneMarkTokens }) =>
       standaloneMarkTokens
         .filter((token) => isAnyInside(getCharacters(line, token), framingBox))
+        .filter((token) => isConfidentMark(line, token) && !isCutOff(line, token))
         .flatMap((token) => token.mark ?? []),
     ),
   );

@@ -5,6 +5,7 @@ import { isTokenIn } from "../price-parsing/tokenize-line";
 import { PRICE_WORDS } from "../price-parsing/vocabulary";
 import type { Rectangle } from "../recognition/geometry";
 import { getCenterOffset } from "./box-geometry";
+import { findMaximum } from "./find-maximum";
 import type { PriceCandidate } from "./price-candidate";
 
 /** Digits are clearly taller from this ratio. */
@@ -18,7 +19,7 @@ const STRUCK_THROUGH_WEIGHT = 0.5;
 /** A plain number within this ratio of a formatted price may be a price whose mark is missing. */
 const SIMILAR_MAGNITUDE_RATIO = 2;
 
-function getDigitHeight({ digits }: PriceCandidate): number {
+export function getDigitHeight({ digits }: PriceCandidate): number {
   return Math.max(...digits.map((digit) => digit.box.height));
 }
 
@@ -26,7 +27,7 @@ function isStruckThrough({ digits }: PriceCandidate): boolean {
   return digits.some((digit) => digit.defect === "struckThrough");
 }
 
-function getWeightedHeight(candidate: PriceCandidate): number {
+export function getWeightedHeight(candidate: PriceCandidate): number {
   if (isStruckThrough(candidate)) {
     return getDigitHeight(candidate) * STRUCK_THROUGH_WEIGHT;
   }
@@ -93,14 +94,6 @@ function isPartOfName({ expression }: PriceCandidate): boolean {
   return (
     !hasPriceFormat(expression) && previous?.kind === "word" && !isTokenIn(previous, PRICE_WORDS)
   );
-}
-
-function findMaximum(
-  candidates: PriceCandidate[],
-  getScore: (candidate: PriceCandidate) => number,
-): PriceCandidate | undefined {
-  const scores = candidates.map(getScore);
-  return candidates[scores.indexOf(Math.max(...scores))];
 }
 
 /** The candidates that no other candidate clearly exceeds in weighted height. */

@@ -141,7 +141,7 @@ describe("confidence and defects", () => {
   it.each([
     ["blurred", "blurred"],
     ["cutOff", "cutOff"],
-    ["unreadSmallDigits", "lowConfidence"],
+    ["partlyRead", "lowConfidence"],
   ])("rejects the defect %s instead of selecting a smaller price", (defect, expectedReason) => {
     const line = updateCharacters(createLine("125 TL"), "5", { defect });
     expect(readLines([line, createLine("5 TL", SMALL_PRINT)]).reason).toBe(expectedReason);

@@ -1,12 +1,17 @@
+import { hasPriceFormat } from "../price-parsing/price-expression";
+import { isSecondaryPrice } from "../price-parsing/secondary-prices";
 import type { Rectangle } from "../recognition/geometry";
 import type { CharacterDefect, TextLine } from "../recognition/text-recognizer";
 import { isCenterInside } from "./box-geometry";
-import { findCandidates } from "./find-candidates";
-import { findDominantCandidate } from "./find-dominant-candidate";
+import { findCandidates, isConfidentMark } from "./find-candidates";
+import { findDominantCandidate, getDigitHeight } from "./find-dominant-candidate";
 import type { PriceCandidate } from "./price-candidate";
 import type { PriceReading, RejectionReason } from "./price-reading";
 
-const MIN_DIGIT_CONFIDENCE = 0.8;
+export const MIN_DIGIT_CONFIDENCE = 0.8;
+
+/** A fraction of the height of the framing box. */
+const MAX_SMALL_PRINT_HEIGHT = 0.08;
 
 /** Over all lines. More text than this is a page, not a price, and is rejected unparsed. */
 const MAX_TEXT_LENGTH = 2000;
@@ -15,7 +20,7 @@ const DEFECT_REASONS: Record<CharacterDefect, RejectionReason> = {
   blurred: "blurred",
   cutOff: "cutOff",
   struckThrough: "noPrice",
-  unreadSmallDigits: "lowConfidence",
+  partlyRead: "lowConfidence",
 };
 
 export type SelectPriceInput = {
@@ -26,9 +31,11 @@ export type SelectPriceInput = {
 };
 
 function findRecognitionFault(
-  { digits, box }: PriceCandidate,
+  candidate: PriceCandidate,
   framingBox: Rectangle,
+  sourceCurrency: string,
 ): RejectionReason | null {
+  const { digits, box } = candidate;
   const defect = digits.find((digit) => digit.defect !== null)?.defect;
   if (defect) {
     return DEFECT_REASONS[defect];
@@ -36,7 +43,33 @@ function findRecognitionFault(
   if (!isCenterInside(box, framingBox)) {
     return "cutOff";
   }
-  return digits.every((digit) => digit.confidence >= MIN_DIGIT_CONFIDENCE) ? null : "lowConfidence";
+  const isUncertain =
+    digits.some((digit) => digit.confidence < MIN_DIGIT_CONFIDENCE) ||
+    hasUncertainCurrency(candidate, sourceCurrency);
+  if (isUncertain) {
+    return "lowConfidence";
+  }
+  return isSmallPrint(candidate, framingBox) ? "noPrice" : null;
+}
+
+/** A mark that agrees with `sourceCurrency` changes nothing, so its confidence does not matter. */
+function hasUncertainCurrency(
+  { line, expression, reading }: PriceCandidate,
+  sourceCurrency: string,
+): boolean {
+  if (reading.status === "rejected" || reading.currencyCode === sourceCurrency) {
+    return false;
+  }
+  return expression.tokens.some((token) => token.mark && !isConfidentMark(line, token));
+}
+
+/** A tiny plain number or unit price is selected only when the main price was not recognized. */
+function isSmallPrint(candidate: PriceCandidate, framingBox: Rectangle): boolean {
+  const isMainPriceFormat =
+    hasPriceFormat(candidate.expression) && !isSecondaryPrice(candidate.expression);
+  return (
+    !isMainPriceFormat && getDigitHeight(candidate) < MAX_SMALL_PRINT_HEIGHT * framingBox.height
+  );
 }
 
 /**
@@ -54,6 +87,6 @@ export function selectPrice({ lines, framingBox, sourceCurrency }: SelectPriceIn
   if (!selectedCandidate) {
     return { status: "rejected", reason: "multiplePrices" };
   }
-  const reason = findRecognitionFault(selectedCandidate, framingBox);
+  const reason = findRecognitionFault(selectedCandidate, framingBox, sourceCurrency);
   return reason ? { status: "rejected", reason } : selectedCandidate.reading;
 }

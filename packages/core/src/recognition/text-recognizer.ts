@@ -2,14 +2,17 @@ import type { Rectangle, Size } from "./geometry";
 
 /** The framing box and a margin around it. A frame exists only in memory. */
 export type Frame = Size & {
-  /** RGBA, row-major, 4 bytes per pixel. */
+  /** RGBA, row-major, 4 bytes per pixel. Its `byteOffset` is a multiple of 4. */
   pixels: Uint8Array;
   /** In frame pixels. Covers the whole frame when there is no margin. */
   framingBox: Rectangle;
 };
 
-/** An image defect that makes a character unreliable whatever its confidence. */
-export type CharacterDefect = "blurred" | "cutOff" | "struckThrough" | "unreadSmallDigits";
+/**
+ * A defect that makes a character unreliable whatever its confidence. "partlyRead" means that the
+ * pixels show more of its number than was read, such as small cents or a decimal mark.
+ */
+export type CharacterDefect = "blurred" | "cutOff" | "struckThrough" | "partlyRead";
 
 export type TextCharacter = {
   /** One UTF-16 code unit of `TextLine.text`. */

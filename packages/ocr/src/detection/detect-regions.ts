@@ -2,12 +2,13 @@ import type { Frame } from "@berapa/core/recognition/text-recognizer";
 import { type Component, findComponents, type GrayImage } from "../image/find-components";
 import type { Region } from "../image/region";
 import { sampleRegion } from "../image/sample-region";
+import { stretchContrast } from "../image/stretch-contrast";
 import type { RunModel } from "../runtime/load-model";
 import { fitRegion } from "./fit-region";
 
 const INPUT_SIDE_MULTIPLE = 32;
-const MIN_PIXEL_SCORE = 0.3;
-const MIN_MEAN_SCORE = 0.6;
+const MIN_PIXEL_SCORE = 0.2;
+const MIN_MEAN_SCORE = 0.4;
 const MIN_COMPONENT_AREA = 12;
 const UNCLIP_RATIO = 1.6;
 
@@ -23,7 +24,9 @@ export async function detectRegions(
   const center = { x: frame.width / 2, y: frame.height / 2 };
   const frameRegion = { center, width: frame.width, height: frame.height, angle: 0 };
 
-  const getOutput = await runDetection(sampleRegion(frame, frameRegion, { width, height }));
+  const getOutput = await runDetection(
+    stretchContrast(sampleRegion(frame, frameRegion, { width, height })),
+  );
   const scores = { width, height, values: getOutput() };
 
   return findComponents(scores, MIN_PIXEL_SCORE)

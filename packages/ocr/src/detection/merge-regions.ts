@@ -3,7 +3,7 @@ import { createSubregion, getCorners, getLocalBounds, type Region } from "../ima
 // Both are fractions of the taller region's height.
 const MAX_GAP = 0.3;
 const MAX_CENTER_OFFSET = 0.3;
-const MIN_HEIGHT_RATIO = 0.55;
+const MIN_HEIGHT_RATIO = 0.7;
 
 /** Joins neighbors on one baseline, so that `72 rb` is not read as 72. Sorted tallest first. */
 export function mergeRegions(regions: readonly Region[]): Region[] {

@@ -1,5 +1,5 @@
 import type { Size } from "@berapa/core/recognition/geometry";
-import type { Bounds } from "./region";
+import type { Bounds } from "./bounds";
 
 /** One value per pixel, row-major. */
 export type GrayImage = Size & { values: ArrayLike<number> };

@@ -1,12 +1,13 @@
 import type { Rectangle, Size } from "@berapa/core/recognition/geometry";
+import type { Bounds } from "./bounds";
 
 export type Point = { x: number; y: number };
 
-/** A rotated rectangle. `angle` is the text direction in radians, clockwise from the x axis. */
+/**
+ * A rotated rectangle. `angle` is the text direction in radians, clockwise from the x axis.
+ * Its local coordinates are frame pixels from its center, with x along the text direction.
+ */
 export type Region = Size & { center: Point; angle: number };
-
-/** Edges in a region's own coordinates: origin at its center, x along the text direction. */
-export type Bounds = { left: number; top: number; right: number; bottom: number };
 
 export function toFramePoint(region: Region, point: Point): Point {
   const cos = Math.cos(region.angle);
@@ -64,4 +65,8 @@ export function getBoundingBox(region: Region): Rectangle {
   const width = region.width * cos + region.height * sin;
   const height = region.width * sin + region.height * cos;
   return { x: region.center.x - width / 2, y: region.center.y - height / 2, width, height };
+}
+
+export function getOwnBounds({ width, height }: Region): Bounds {
+  return { left: -width / 2, top: -height / 2, right: width / 2, bottom: height / 2 };
 }

@@ -3,7 +3,6 @@
 export type OnnxTensor = { readonly data: unknown; readonly dims: readonly number[] };
 
 export type OnnxSession = {
-  readonly inputNames: readonly string[];
   readonly outputNames: readonly string[];
   run(feeds: Record<string, OnnxTensor>): Promise<Record<string, OnnxTensor>>;
 };

@@ -1,0 +1,98 @@
+import { containsX, getHeight } from "../image/bounds";
+import {
+  getDigitConfidence,
+  getText,
+  isDigit,
+  type LineCharacter,
+  type Reading,
+} from "../recognition/line-character";
+import { isPriceWord } from "./find-prices";
+import type { Suffix } from "./read-suffixes";
+
+/** How far the model may place a character from its glyph, in heights of the suffix. */
+const POSITION_TOLERANCE = 0.4;
+
+/** In digit heights. */
+const HALF_DIGIT_WIDTH = 0.55;
+
+/** In old-style numerals 0, 1 and 2 are shorter than the other digits, so 300 looks like 3⁰⁰. */
+const OLD_STYLE_ENDING = /(?<![.,]\d*)[3-9][0-2]{2}$/;
+const MIN_OLD_STYLE_HEIGHT = 0.7;
+
+/** Corrects a reading of a whole line with the separate readings of its suffixes. */
+export function applySuffixes(line: Reading, suffixes: readonly Suffix[]): Reading {
+  const smallDigits = suffixes.find(({ kind }) => kind === "smallDigits");
+  const unreadable = suffixes.find(({ kind }) => kind === "unreadable");
+  const priceWord = suffixes.find(({ kind }) => kind === "priceWord");
+
+  // A suffix that was read explains what the glyph classifier took for unread small digits.
+  let reading = smallDigits || priceWord ? setDefect(line, null) : line;
+  if (smallDigits) {
+    reading = insertSmallDigits(reading, smallDigits);
+  } else if (unreadable && !isCoveredByLine(unreadable, line)) {
+    reading = setDefect(line, "partlyRead");
+  }
+  return priceWord ? appendPriceWord(reading, priceWord) : reading;
+}
+
+function setDefect(reading: Reading, defect: LineCharacter["defect"]): Reading {
+  return reading.map((character) => ({ ...character, defect }));
+}
+
+function insertSmallDigits(line: Reading, suffix: Suffix): Reading {
+  const { left, right } = suffix.bounds;
+  const tolerance = POSITION_TOLERANCE * getHeight(suffix.bounds);
+  const before = line.filter(({ x, isSmall }) => x < left - (isSmall ? tolerance : 0));
+  const after = line.filter(({ x, text }) => x > right + (/[\d°"”]/.test(text) ? tolerance : 0));
+  const replaced = line.slice(before.length, line.length - after.length);
+
+  const integerPart = before.slice(0, getText(before).search(/[:·*'°"” ]*$/));
+  const digits = selectSmallDigits(suffix.reading, replaced.filter(isDigit));
+  const reading = [
+    ...integerPart.map((character) => ({ ...character, isSmall: false })),
+    ...digits.map((character) => ({ ...character, isSmall: isDigit(character) })),
+    ...after,
+  ];
+  const mayBeOldStyle =
+    suffix.relativeHeight >= MIN_OLD_STYLE_HEIGHT &&
+    OLD_STYLE_ENDING.test(getText([...integerPart, ...digits]));
+  return setDefect(reading, mayBeOldStyle ? "partlyRead" : null);
+}
+
+/** Zeros on their own look like the letter O, so the line may have read the same digits better. */
+function selectSmallDigits(suffixReading: Reading, lineDigits: Reading): Reading {
+  const suffixDigits = suffixReading.filter(({ text }) => !/[., ]/.test(text));
+  const isSameText = getText(suffixDigits).replace(/o/gi, "0") === getText(lineDigits);
+  const suffixConfidence = suffixDigits.every(isDigit) ? getDigitConfidence(suffixDigits) : 0;
+  return isSameText && getDigitConfidence(lineDigits) > suffixConfidence
+    ? lineDigits
+    : suffixDigits;
+}
+
+/** True when the suffix is a fragment of a digit of `line`, or `line` has other text in its place. */
+function isCoveredByLine({ bounds, relativeHeight }: Suffix, line: Reading): boolean {
+  const halfDigitWidth = (HALF_DIGIT_WIDTH * getHeight(bounds)) / relativeHeight;
+  return line.some((character) =>
+    isDigit(character)
+      ? character.x + halfDigitWidth > bounds.right
+      : containsX(bounds, character.x) && /[A-Za-z\p{Sc}-]/u.test(character.text),
+  );
+}
+
+/** A longer ending stays as it is: the "k" that was read alone may be the start of "kg". */
+function appendPriceWord(line: Reading, { bounds, reading }: Suffix): Reading {
+  const numberPart = line.slice(0, getText(line).search(/\D*$/));
+  const ending = getText(line.slice(numberPart.length)).trim();
+  const isBeforeSmallDigits = numberPart.some(
+    ({ x, isSmall }) => isSmall && x > bounds.right + getHeight(bounds),
+  );
+  if (
+    ending.length > reading.length ||
+    isPriceWord(ending) ||
+    !isPriceWord(getText(reading)) ||
+    isBeforeSmallDigits
+  ) {
+    return line;
+  }
+  return [...numberPart, ...reading];
+}

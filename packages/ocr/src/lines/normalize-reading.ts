@@ -1,0 +1,59 @@
+import {
+  findMatches,
+  type LineCharacter,
+  type Reading,
+  SEPARATED_GROUP,
+} from "../recognition/line-character";
+
+/** In a monospaced font, the model reads the blank around a separator as a space: "60, 700". */
+const SPACE_BESIDE_SEPARATOR = /(?<=\d[.,，]) (?=\d)|(?<=\d) (?=[.,，]\d)/g;
+/** Unreadable raised cents come out as a degree sign or a quotation mark: "29°". */
+const RAISED_MARK = /(?<=\d)[°"”]/g;
+const LEADING_GROUP = /(?<!\d\D{0,2})\d+/g;
+
+/** Removes the artefacts of the models that would change how `reading` is parsed. */
+export function normalizeReading(reading: Reading): Reading {
+  return normalizeSmallDigits(replaceRaisedMarks(removeMatches(reading, SPACE_BESIDE_SEPARATOR)));
+}
+
+function isSmallPair(group: Reading): boolean {
+  return group.length === 2 && group.every(({ isSmall }) => isSmall);
+}
+
+function removeMatches(reading: Reading, pattern: RegExp): Reading {
+  const matchedCharacters = findMatches(reading, pattern).flat();
+  return reading.filter((character) => !matchedCharacters.includes(character));
+}
+
+function replaceRaisedMarks(reading: Reading): Reading {
+  const markIndices = findMatches(reading, RAISED_MARK)
+    .flat()
+    .map((mark) => reading.indexOf(mark));
+  const markedReading = reading.map(
+    (character, index): LineCharacter =>
+      markIndices.includes(index + 1) ? { ...character, defect: "partlyRead" } : character,
+  );
+  return removeMatches(markedReading, RAISED_MARK);
+}
+
+/**
+ * After a separator, the size of the digits means nothing. A number with only small digits is the
+ * cents of a price whose full-size digits were not read.
+ */
+function normalizeSmallDigits(reading: Reading): Reading {
+  const groupsStartingSmall = findMatches(reading, LEADING_GROUP).filter(
+    ([first]) => first?.isSmall,
+  );
+  const fullSizeDigits = [
+    ...findMatches(reading, SEPARATED_GROUP).filter((group) => !isSmallPair(group)),
+    ...groupsStartingSmall,
+  ].flat();
+  const detachedCents = groupsStartingSmall
+    .filter((group) => group.length > 1 && group.every(({ isSmall }) => isSmall))
+    .flat();
+  return reading.map((character) => ({
+    ...character,
+    isSmall: character.isSmall && !fullSizeDigits.includes(character),
+    defect: detachedCents.includes(character) ? "partlyRead" : character.defect,
+  }));
+}
