@@ -39,7 +39,11 @@ export function StatusPill({
 
   return (
     <View style={[styles.pill, surfaceStyle]}>
-      <View accessible role={isHint ? undefined : "alert"} style={styles.body}>
+      <View
+        accessible
+        role={isHint ? undefined : "alert"}
+        style={[styles.body, isHint && styles.hintBody]}
+      >
         {Icon && <Icon size={20} weight="duotone" color={foreground} />}
         <View style={styles.text}>
           <OverlayText style={textStyle}>{message}</OverlayText>
@@ -88,6 +92,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.rowPadding,
     paddingVertical: SPACE.sm,
   },
+  hintBody: { paddingVertical: SPACE.xs },
   text: { flexShrink: 1 },
   separator: { width: 1, marginVertical: SPACE.md, opacity: 0.25 },
   action: {

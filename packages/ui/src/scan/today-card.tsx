@@ -8,7 +8,7 @@ import { useTranslate } from "../i18n/use-translate";
 import { MoneyText } from "../money/money-text";
 import { ProgressBar } from "../primitives/progress-bar";
 import { DARK_COLORS } from "../theme/colors";
-import { RADIUS, SPACE } from "../theme/tokens";
+import { MAX_FONT_SCALE, RADIUS, SPACE } from "../theme/tokens";
 import { useFontScale } from "../theme/use-font-scale";
 import { useIsShortScreen } from "../theme/use-is-short-screen";
 import { IsCompactContext } from "./is-compact-context";
@@ -57,6 +57,7 @@ export function TodayCard({ totals, dailyLimit }: TodayCardProps): ReactElement 
               weight="semibold"
               color="textOnFill"
               unitColor="cameraTextSecondary"
+              maxFontScale={MAX_FONT_SCALE.compact}
             />
           )}
         </View>
