@@ -1,4 +1,4 @@
-import { QUARANTINE_KEY_PREFIX } from "@berapa/client/storage/storage-keys";
+import { QUARANTINE_KEY_PREFIX, SESSIONS_KEY_PREFIX } from "@berapa/client/storage/storage-keys";
 import { createBackupText } from "@berapa/test/support/create-backup-text";
 import { renderApp } from "@berapa/test/support/render-app";
 import { pressButtons } from "@berapa/test/support/scan-actions";
@@ -7,7 +7,7 @@ import { screen } from "@testing-library/react-native";
 
 const url = "/backup";
 const entries = [
-  { sourceAmount: "32000", note: "Ferry", daysAgo: 10 },
+  { sourceAmount: "32000", note: "Ferry", daysAgo: 10, sessionName: "Bali" },
   { sourceAmount: "48000", note: "Kopi" },
 ];
 
@@ -132,6 +132,17 @@ describe("restore", () => {
     await pickFile(backupText, { entries });
 
     expect(await screen.findByText("Nothing to add")).toBeOnTheScreen();
+  });
+
+  it("restores a lost session whose entries the phone still has", async () => {
+    const { user } = await pickFile(backupText, {
+      entries,
+      beforeLaunch: ({ storage }) => storage.removeItem(`${SESSIONS_KEY_PREFIX}0`),
+    });
+
+    await pressButtons(user, "Restore");
+
+    expect(await screen.findByText("Sessions restored")).toBeOnTheScreen();
   });
 
   it("reports a cancelled write as unfinished", async () => {
