@@ -113,5 +113,5 @@ function TextPlaceholder(bounds: { x: number; y: number; width: number }): React
 
 const styles = StyleSheet.create({
   canvas: { position: "absolute", inset: -BLUR_MARGIN, overflow: "hidden" },
-  drawing: { position: "absolute" },
+  drawing: { position: "absolute", opacity: 0.75 },
 });

@@ -4,7 +4,8 @@ import { useTheme } from "../theme/theme";
 import { type ChartBar, type ChartLayout, PLOT_HEIGHT } from "./chart-layout";
 
 const MAX_BAR_RADIUS = 5;
-const MUTED_BAR_OPACITY = 0.74;
+/** Keeps a contrast of 3:1 against the card in both themes. */
+const MUTED_BAR_OPACITY = 0.68;
 
 type ChartPlotProps = { layout: ChartLayout; highlightedDate?: string };
 
@@ -21,7 +22,7 @@ export function ChartPlot({ layout, highlightedDate }: ChartPlotProps): ReactEle
       return { fill: colors.error, fillOpacity: 1 };
     }
     const fillOpacity = day.date === highlightedDate ? 1 : MUTED_BAR_OPACITY;
-    return { fill: colors.primary, fillOpacity };
+    return { fill: colors.primaryText, fillOpacity };
   }
 
   return (
