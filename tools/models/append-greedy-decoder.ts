@@ -4,6 +4,7 @@ import {
   createOutput,
   FLOAT,
   type Graph,
+  type GraphNode,
   INT32,
 } from "./onnx-graph";
 
@@ -14,8 +15,9 @@ const CLASS_AXIS = 2;
 /**
  * Replaces the recognizer's output with the most probable class of each time step and its
  * probability, so that JavaScript neither copies nor scans 6,625 values per time step.
+ * "letterOProbabilities" is the share of the letters O and o, with which a zero competes.
  */
-export function appendGreedyDecoder(graph: Graph): Graph {
+export function appendGreedyDecoder(graph: Graph, dictionary: readonly string[]): Graph {
   const dropReducedAxis = createIntegerAttribute("keepdims", 0);
   return {
     nodes: [
@@ -31,10 +33,22 @@ export function appendGreedyDecoder(graph: Graph): Graph {
         createIntegerAttribute("axes", [CLASS_AXIS]),
         dropReducedAxis,
       ]),
+      createClassSliceNode("upperOProbabilities", dictionary.indexOf("O")),
+      createClassSliceNode("lowerOProbabilities", dictionary.indexOf("o")),
+      createNode("Add", ["upperOProbabilities", "lowerOProbabilities"], "letterOProbabilities"),
     ],
     outputs: [
       createOutput("characterIndices", INT32),
       createOutput("characterProbabilities", FLOAT),
+      createOutput("letterOProbabilities", FLOAT),
     ],
   };
+}
+
+function createClassSliceNode(outputName: string, classIndex: number): GraphNode {
+  return createNode("Slice", [CLASS_PROBABILITIES], outputName, [
+    createIntegerAttribute("axes", [CLASS_AXIS]),
+    createIntegerAttribute("starts", [classIndex]),
+    createIntegerAttribute("ends", [classIndex + 1]),
+  ]);
 }

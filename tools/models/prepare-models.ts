@@ -14,7 +14,8 @@ function readDictionary(): string[] {
 }
 
 function editRecognitionGraph(graph: Graph): Graph {
-  return appendGlyphHead(appendGreedyDecoder(fuseOperators(graph)), readFileSync(WEIGHTS_URL));
+  const decodedGraph = appendGreedyDecoder(fuseOperators(graph), readDictionary());
+  return appendGlyphHead(decodedGraph, readFileSync(WEIGHTS_URL));
 }
 
 function writeAsset(fileName: string, content: Uint8Array | string): void {

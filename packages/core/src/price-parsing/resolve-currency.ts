@@ -1,7 +1,7 @@
 import type { CurrencyMark } from "./currency-marks";
 
-/** The meaning of "$" and "£" when the source currency uses neither. "¥" and "kr" have none. */
-const SHARED_MARK_DEFAULTS = ["USD", "GBP"];
+/** The meaning of "$", "£" and "₩" under another source currency. "¥" and "kr" have none. */
+const SHARED_MARK_DEFAULTS = ["USD", "GBP", "KRW"];
 
 /** The currency that all `marks` agree on; null when they conflict or leave several. */
 export function resolveCurrency(marks: CurrencyMark[], sourceCurrency: string): string | null {

@@ -147,6 +147,18 @@ describe("confidence and defects", () => {
     expect(readLines([line, createLine("5 TL", SMALL_PRINT)]).reason).toBe(expectedReason);
   });
 
+  it.each([
+    ["TRY", "rejected"],
+    ["EUR", "accepted"],
+  ])("with source %s, a price with an uncertain € is %s", (sourceCurrency, expectedStatus) => {
+    const line = updateCharacters(createLine("€25"), "€", { confidence: 0.4 });
+    expect(readLines([line], sourceCurrency).status).toBe(expectedStatus);
+  });
+
+  it.each(["9", "179 TL/kg"])("rejects %j alone in small print", (text) => {
+    expect(readLines([createLine(text, SMALL_PRINT)]).reason).toBe("noPrice");
+  });
+
   it("rejects a lone struck-through price", () => {
     const line = updateCharacters(createLine("120 TL"), "120", { defect: "struckThrough" });
     expect(readLines([line]).reason).toBe("noPrice");
@@ -202,6 +214,11 @@ describe("a mark on another line", () => {
 
   it("does not apply when it belongs to another number", () => {
     expect(readLines([createLine("250"), createLine("€5", SMALL_PRINT)]).currencyCode).toBe("TRY");
+  });
+
+  it.each([{ confidence: 0.4 }, { defect: "cutOff" }])("does not apply with %j", (changes) => {
+    const markLine = updateCharacters(createLine("EUR", SMALL_PRINT), "EUR", changes);
+    expect(readLines([createLine("25"), markLine]).currencyCode).toBe("TRY");
   });
 
   it("does not apply from outside the framing box", () => {

@@ -17,7 +17,7 @@ const SEPARATOR_FREE_HEIGHT = 0.6;
 const MAX_DIGIT_WIDTH = 0.7;
 const MIN_EXCESS_GAP = 0.22;
 /** Stands in for the other gaps of a number that has only two digits. */
-const WIDEST_NORMAL_GAP = 0.3;
+const WIDEST_NORMAL_GAP = 0.26;
 
 /** The share of its missing width by which a narrow digit, such as 1, is widened on each side. */
 const NARROW_DIGIT_PADDING = 0.4;
@@ -47,8 +47,10 @@ export function findDigitAfterUnreadGap(layout: NumberLayout): LineCharacter | u
   ) {
     return undefined;
   }
-  const excessGap = widest.gapWidth - (secondWidest?.gapWidth ?? WIDEST_NORMAL_GAP);
-  return excessGap >= MIN_EXCESS_GAP ? widest.digit : undefined;
+  // Widely spaced digits have wide spaces too.
+  const normalGap = secondWidest?.gapWidth ?? WIDEST_NORMAL_GAP;
+  const minUnreadGap = normalGap + Math.max(MIN_EXCESS_GAP, normalGap);
+  return widest.gapWidth >= minUnreadGap ? widest.digit : undefined;
 }
 
 /** 0 when the digits at `leftX` and `rightX` touch. */

@@ -7,6 +7,7 @@ import {
   getCenterY,
   getHeight,
   getHorizontalGap,
+  getWidth,
   intersectBounds,
   isInside,
   mapBounds,
@@ -105,6 +106,7 @@ function extendRows(rows: Bounds, glyphs: readonly Bounds[]): Bounds {
     (glyph) =>
       containsX(glyph, rows.left) &&
       getHeight(glyph) > MAX_DIGIT_HEIGHT * getHeight(rows) &&
+      getWidth(glyph) < getHeight(glyph) &&
       isInside(glyph, limits),
   );
   const { top, bottom } = uniteBounds([rows, ...tallDigits]);

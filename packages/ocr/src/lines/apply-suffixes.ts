@@ -12,8 +12,12 @@ import type { Suffix } from "./read-suffixes";
 /** How far the model may place a character from its glyph, in heights of the suffix. */
 const POSITION_TOLERANCE = 0.4;
 
-/** In digit heights. */
-const HALF_DIGIT_WIDTH = 0.55;
+/** How far a digit may extend to the right of its x, in digit heights. */
+const MAX_DIGIT_EXTENT = 0.55;
+
+// What the line's reading may hold in the place of small digits.
+const MISREAD_CENTS = /[\d°"”]/;
+const TRAILING_NOISE = /[:·*'°"” ]*$/;
 
 /** In old-style numerals 0, 1 and 2 are shorter than the other digits, so 300 looks like 3⁰⁰. */
 const OLD_STYLE_ENDING = /(?<![.,]\d*)[3-9][0-2]{2}$/;
@@ -32,7 +36,7 @@ export function applySuffixes(line: Reading, suffixes: readonly Suffix[]): Readi
   } else if (unreadable && !isCoveredByLine(unreadable, line)) {
     reading = setDefect(line, "partlyRead");
   }
-  return priceWord ? appendPriceWord(reading, priceWord) : reading;
+  return priceWord ? appendPriceWord(reading, priceWord.reading) : reading;
 }
 
 function setDefect(reading: Reading, defect: LineCharacter["defect"]): Reading {
@@ -43,10 +47,12 @@ function insertSmallDigits(line: Reading, suffix: Suffix): Reading {
   const { left, right } = suffix.bounds;
   const tolerance = POSITION_TOLERANCE * getHeight(suffix.bounds);
   const before = line.filter(({ x, isSmall }) => x < left - (isSmall ? tolerance : 0));
-  const after = line.filter(({ x, text }) => x > right + (/[\d°"”]/.test(text) ? tolerance : 0));
+  const after = line.filter(
+    ({ x, text }) => x > right + (MISREAD_CENTS.test(text) ? tolerance : 0),
+  );
   const replaced = line.slice(before.length, line.length - after.length);
 
-  const integerPart = before.slice(0, getText(before).search(/[:·*'°"” ]*$/));
+  const integerPart = before.slice(0, getText(before).search(TRAILING_NOISE));
   const digits = selectSmallDigits(suffix.reading, replaced.filter(isDigit));
   const reading = [
     ...integerPart.map((character) => ({ ...character, isSmall: false })),
@@ -71,28 +77,17 @@ function selectSmallDigits(suffixReading: Reading, lineDigits: Reading): Reading
 
 /** True when the suffix is a fragment of a digit of `line`, or `line` has other text in its place. */
 function isCoveredByLine({ bounds, relativeHeight }: Suffix, line: Reading): boolean {
-  const halfDigitWidth = (HALF_DIGIT_WIDTH * getHeight(bounds)) / relativeHeight;
+  const digitExtent = (MAX_DIGIT_EXTENT * getHeight(bounds)) / relativeHeight;
   return line.some((character) =>
     isDigit(character)
-      ? character.x + halfDigitWidth > bounds.right
-      : containsX(bounds, character.x) && /[A-Za-z\p{Sc}-]/u.test(character.text),
+      ? character.x + digitExtent > bounds.right
+      : containsX(bounds, character.x) && /[A-Za-z\p{Sc}]/u.test(character.text),
   );
 }
 
 /** A longer ending stays as it is: the "k" that was read alone may be the start of "kg". */
-function appendPriceWord(line: Reading, { bounds, reading }: Suffix): Reading {
+function appendPriceWord(line: Reading, word: Reading): Reading {
   const numberPart = line.slice(0, getText(line).search(/\D*$/));
   const ending = getText(line.slice(numberPart.length)).trim();
-  const isBeforeSmallDigits = numberPart.some(
-    ({ x, isSmall }) => isSmall && x > bounds.right + getHeight(bounds),
-  );
-  if (
-    ending.length > reading.length ||
-    isPriceWord(ending) ||
-    !isPriceWord(getText(reading)) ||
-    isBeforeSmallDigits
-  ) {
-    return line;
-  }
-  return [...numberPart, ...reading];
+  return ending.length > word.length || isPriceWord(ending) ? line : [...numberPart, ...word];
 }

@@ -16,8 +16,8 @@ export function normalizeReading(reading: Reading): Reading {
   return normalizeSmallDigits(replaceRaisedMarks(removeMatches(reading, SPACE_BESIDE_SEPARATOR)));
 }
 
-function isSmallPair(group: Reading): boolean {
-  return group.length === 2 && group.every(({ isSmall }) => isSmall);
+function isSmallGroup(group: Reading): boolean {
+  return group.length > 1 && group.every(({ isSmall }) => isSmall);
 }
 
 function removeMatches(reading: Reading, pattern: RegExp): Reading {
@@ -37,20 +37,18 @@ function replaceRaisedMarks(reading: Reading): Reading {
 }
 
 /**
- * After a separator, the size of the digits means nothing. A number with only small digits is the
- * cents of a price whose full-size digits were not read.
+ * A lone small digit at the start of a number or after a separator is a classifier error. A number
+ * with only small digits is the cents of a price whose full-size digits were not read.
  */
 function normalizeSmallDigits(reading: Reading): Reading {
   const groupsStartingSmall = findMatches(reading, LEADING_GROUP).filter(
     ([first]) => first?.isSmall,
   );
   const fullSizeDigits = [
-    ...findMatches(reading, SEPARATED_GROUP).filter((group) => !isSmallPair(group)),
+    ...findMatches(reading, SEPARATED_GROUP).filter((group) => !isSmallGroup(group)),
     ...groupsStartingSmall,
   ].flat();
-  const detachedCents = groupsStartingSmall
-    .filter((group) => group.length > 1 && group.every(({ isSmall }) => isSmall))
-    .flat();
+  const detachedCents = groupsStartingSmall.filter(isSmallGroup).flat();
   return reading.map((character) => ({
     ...character,
     isSmall: character.isSmall && !fullSizeDigits.includes(character),

@@ -23,9 +23,10 @@ import { confirmReading } from "./confirm-reading";
 import { findPrices } from "./find-prices";
 import { markUnreadGaps } from "./mark-unread-gaps";
 import { normalizeReading } from "./normalize-reading";
-import { readSuffixes, rereadSuffixes } from "./read-suffixes";
+import { readSuffixes } from "./read-suffixes";
 
 const DRAFT_CROP: Crop = { margins: { x: 0, y: 0 }, stretch: 1 };
+const DRAFT_SUFFIX_CROP: Crop = { margins: { x: 0, y: 0.18 }, stretch: 1 };
 
 /** The crops differ so that a misreading is unlikely to repeat. */
 const CONFIRMATION_CROPS: Crop[] = [
@@ -74,16 +75,19 @@ async function refineDraft(
   const neighborBounds = otherRegions.map((other) =>
     getLocalBounds(region, getCorners({ ...other, angle: region.angle })),
   );
-  const suffixes = await readSuffixes(source, layout, findSuffixBounds(layout, neighborBounds));
+  const candidateBounds = findSuffixBounds(layout, neighborBounds);
+  const draftSuffixes = await readSuffixes(source, layout, candidateBounds, DRAFT_SUFFIX_CROP);
+  const suffixBounds = draftSuffixes.map(({ bounds }) => bounds);
   const lineBounds = findLineBounds(region, layout);
 
   async function readAgain(crop: Crop): Promise<Reading> {
     const line = await readCharacters(source, lineBounds, crop);
-    return normalizeReading(applySuffixes(line, await rereadSuffixes(source, suffixes, crop)));
+    const suffixes = await readSuffixes(source, layout, suffixBounds, crop);
+    return normalizeReading(applySuffixes(line, suffixes));
   }
 
   const readers = CONFIRMATION_CROPS.map((crop) => () => readAgain(crop));
-  return confirmReading(normalizeReading(applySuffixes(draft, suffixes)), readers);
+  return confirmReading(normalizeReading(applySuffixes(draft, draftSuffixes)), readers);
 }
 
 /** A short, uncertain line may be a price that a poor crop garbled, such as "B16:15". */

@@ -4,16 +4,17 @@ import { getText, type Reading } from "../recognition/line-character";
 import { type Crop, type LineSource, readCharacters } from "../recognition/read-characters";
 import { isPriceWord } from "./find-prices";
 
-/** Narrow side margins keep the preceding digit out of the crop. */
-const SUFFIX_CROP: Crop = { margins: { x: 0.06, y: 0.2 }, stretch: 1 };
-const REREAD_STRETCH = 1.2;
+/** Narrow, to keep the preceding digit out of the crop. */
+const SIDE_MARGIN = 0.06;
+/** Gives each character of a short text enough time steps. */
+const MIN_STRETCH = 1.2;
 
 /** In digit heights: how far the center of raised text is above the center of the digits. */
 const MIN_RAISE = 0.1;
 const MIN_LETTER_CONFIDENCE = 0.7;
 
-const SMALL_DIGITS = /^[., ]*\d ?[\dOo]/;
-const LETTERS = /^(?![Oo]+$)[^\d°]+$/;
+const SMALL_DIGITS = /^[., ]*(\d ?[\dOo]|[Oo]\d)/;
+const LETTERS = /^(?![Oo]+$)[\p{L}%/. ]+$/u;
 
 /** Smaller text beside a number. "unreadable" is raised like cents, but is not digits or letters. */
 export type Suffix = {
@@ -24,45 +25,27 @@ export type Suffix = {
   reading: Reading;
 };
 
-/** Reads each of `suffixBounds` on its own: at the scale of its line, small text is often lost. */
+/**
+ * Reads each of `suffixBounds` on its own, because small text is often lost at the scale of its
+ * line. Returns the first suffix of each kind.
+ */
 export async function readSuffixes(
   source: LineSource,
   layout: NumberLayout,
   suffixBounds: readonly Bounds[],
+  { margins, stretch }: Crop,
 ): Promise<Suffix[]> {
+  const crop = { margins: { ...margins, x: SIDE_MARGIN }, stretch: Math.max(MIN_STRETCH, stretch) };
   const suffixes: Suffix[] = [];
   for (const bounds of suffixBounds) {
-    const reading = await readCharacters(source, bounds, SUFFIX_CROP);
+    const reading = await readCharacters(source, bounds, crop);
     const kind = classifySuffix(reading, bounds, layout);
     if (kind !== null && !suffixes.some((suffix) => suffix.kind === kind)) {
-      suffixes.push({
-        kind,
-        bounds,
-        relativeHeight: getHeight(bounds) / layout.digitHeight,
-        reading,
-      });
+      const relativeHeight = getHeight(bounds) / layout.digitHeight;
+      suffixes.push({ kind, bounds, relativeHeight, reading });
     }
   }
   return suffixes;
-}
-
-/** Reads `suffixes` again, with a crop that varies as `lineCrop` does. */
-export async function rereadSuffixes(
-  source: LineSource,
-  suffixes: readonly Suffix[],
-  lineCrop: Crop,
-): Promise<Suffix[]> {
-  const crop = {
-    margins: { x: SUFFIX_CROP.margins.x, y: lineCrop.margins.y },
-    stretch: REREAD_STRETCH * lineCrop.stretch,
-  };
-  const newSuffixes: Suffix[] = [];
-  for (const suffix of suffixes) {
-    const reading =
-      suffix.kind === "unreadable" ? [] : await readCharacters(source, suffix.bounds, crop);
-    newSuffixes.push({ ...suffix, reading });
-  }
-  return newSuffixes;
 }
 
 function classifySuffix(
@@ -71,19 +54,18 @@ function classifySuffix(
   layout: NumberLayout,
 ): Suffix["kind"] | null {
   const text = getText(reading);
-  const isBelow = getCenterY(bounds) > layout.bounds.bottom;
-  if (SMALL_DIGITS.test(text) && !isBelow) {
+  if (getCenterY(bounds) > layout.bounds.bottom) {
+    // A barcode under the number can pass for a single sign.
+    return isPriceWord(text) && text.length > 1 ? "priceWord" : null;
+  }
+  if (SMALL_DIGITS.test(text)) {
     return "smallDigits";
   }
-  if (isPriceWord(text) && (text.length > 1 || !isBelow)) {
+  if (isPriceWord(text)) {
     return "priceWord";
   }
-  if (
-    LETTERS.test(text) &&
-    reading.every(({ confidence }) => confidence >= MIN_LETTER_CONFIDENCE)
-  ) {
-    return null;
-  }
+  const isOtherWord =
+    LETTERS.test(text) && reading.every(({ confidence }) => confidence >= MIN_LETTER_CONFIDENCE);
   const raise = (getCenterY(layout.bounds) - getCenterY(bounds)) / layout.digitHeight;
-  return raise >= MIN_RAISE ? "unreadable" : null;
+  return raise >= MIN_RAISE && !isOtherWord ? "unreadable" : null;
 }

@@ -52,10 +52,13 @@ function getTextPredictions(
   dictionary: readonly string[],
 ): Prediction<string>[] {
   const probabilities = getOutput("characterProbabilities");
-  return Array.from(getOutput("characterIndices"), (classIndex, step) => ({
-    className: dictionary[classIndex] ?? "",
-    probability: probabilities[step] ?? 0,
-  }));
+  const letterOProbabilities = getOutput("letterOProbabilities");
+  return Array.from(getOutput("characterIndices"), (classIndex, step) => {
+    const className = dictionary[classIndex] ?? "";
+    // That a zero resembles the letter O is no doubt about which digit it is.
+    const lookalikeProbability = className === "0" ? (letterOProbabilities[step] ?? 0) : 0;
+    return { className, probability: (probabilities[step] ?? 0) + lookalikeProbability };
+  });
 }
 
 function getGlyphPredictions(getOutput: GetOutput): Prediction<GlyphClass>[] {
