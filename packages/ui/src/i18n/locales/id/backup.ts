@@ -24,7 +24,7 @@ export const backup: Translation<typeof english> = {
   },
   damagedSection: "Data tak terbaca",
   damaged: {
-    title: "Bagikan data yang tak terbaca",
+    title: "Bagikan data tak terbaca",
     subtitle_other: "{{count}} bagian disisihkan, tidak dihapus",
   },
   progress: {
@@ -35,8 +35,8 @@ export const backup: Translation<typeof english> = {
   preview: {
     title: "Pulihkan cadangan ini?",
     subtitle: "Dibuat pada {{date}}",
-    newEntries: "Entri yang ditambahkan",
-    newSessions: "Sesi yang ditambahkan",
+    newEntries: "Entri baru",
+    newSessions: "Sesi baru",
     existingEntries: "Entri yang sudah ada",
     settings: "Pengaturan",
     backupSettings: "Dari cadangan",
@@ -76,7 +76,7 @@ export const backup: Translation<typeof english> = {
     },
     shareFailed: {
       title: "File gagal dibagikan",
-      message: "Ponsel mungkin penuh. Kosongkan ruang, lalu coba lagi.",
+      message: "Memori mungkin penuh. Kosongkan ruang, lalu coba lagi.",
     },
   },
   refusals: {
@@ -88,6 +88,6 @@ export const backup: Translation<typeof english> = {
     truncated: "Cadangan ini terpotong atau rusak. Unduh atau salin lagi.",
     newerVersion: "Cadangan ini dari Berapa versi lebih baru. Perbarui aplikasi, lalu coba lagi.",
     invalidField:
-      "Cadangan ini berisi nilai tidak valid di {{fieldPath}}. Gunakan salinan yang belum diedit.",
+      "Cadangan ini berisi nilai tidak valid di {{fieldPath}}. Gunakan salinan yang belum diubah.",
   },
 };

@@ -9,7 +9,7 @@ export const journal: Translation<typeof english> = {
     sessions: "Sesi",
   },
   empty: {
-    title: "Belum ada apa-apa",
+    title: "Belum ada entri",
     message: "Setiap harga yang Anda tambahkan tersimpan di sini per hari.",
   },
   locked: {
@@ -25,7 +25,7 @@ export const journal: Translation<typeof english> = {
     searching: "Mencari…",
     noMatchTitle: "Tidak ada entri yang cocok",
     noMatchMessage: "Coba kata dari catatan, nama sesi, kategori, atau nominal.",
-    lockedTitle: "Hari yang lebih lama tidak dicari",
+    lockedTitle: "Riwayat lama tidak ikut dicari",
   },
   sessions: {
     emptyTitle: "Belum ada sesi yang ditutup",

@@ -6,7 +6,7 @@ export const legal: Translation<typeof english> = {
     title: "Ketentuan",
     subtitle: "Yang bisa Anda harapkan dari Berapa",
     estimates: {
-      title: "Jumlah adalah perkiraan",
+      title: "Nominal hanya perkiraan",
       text: "Kamera bisa salah membaca harga, dan bank atau tempat penukaran memakai kurs sendiri. Periksa harga sebelum membayar. Berapa disediakan apa adanya dan bukan nasihat keuangan.",
     },
     freePlan: {
@@ -47,7 +47,7 @@ export const legal: Translation<typeof english> = {
     },
     diagnostics: {
       title: "Diagnostik",
-      text: "Log kesalahan singkat disimpan di ponsel ini, tanpa jumlah, catatan, atau teks pindaian. Log hanya terkirim jika Anda membagikannya. Mematikan Diagnostik akan menghapusnya.",
+      text: "Log kesalahan singkat disimpan di ponsel ini, tanpa nominal, catatan, atau teks pindaian. Log hanya dikirim jika Anda membagikannya. Mematikan Diagnostik akan menghapusnya.",
     },
   },
   notices: {

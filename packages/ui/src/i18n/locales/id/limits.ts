@@ -6,7 +6,7 @@ export const limits: Translation<typeof english> = {
   subtitle: "Peringatan muncul di 80%. Anda tetap bisa menambah.",
   day: {
     name: "Batas harian",
-    span: "Tengah malam ke tengah malam",
+    span: "Pukul 00.00 sampai 24.00",
     current: "Hari ini",
     change: "Ubah batas harian",
     warningTitle: "Mendekati batas harian",
@@ -41,7 +41,7 @@ export const limits: Translation<typeof english> = {
   approximateAmount: "Sekitar {{amount}}",
   noLimit: "Tanpa batas",
   empty: {
-    title: "Ketahui sisa belanja Anda",
+    title: "Pantau sisa anggaran Anda",
     message: "Dengan batas harian, tiap harga menunjukkan sisa anggaran hari ini.",
     action: "Atur batas harian",
   },

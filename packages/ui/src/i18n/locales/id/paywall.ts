@@ -6,8 +6,8 @@ export const paywall: Translation<typeof english> = {
   reasons: {
     general: "Semua pindaian, semua hari, semua total",
     quota: "5 pindaian gratis hari ini sudah habis",
-    history: "Buka hari yang lebih dari seminggu lalu",
-    summaries: "Lihat ke mana uang Anda pergi",
+    history: "Buka riwayat lebih dari seminggu",
+    summaries: "Lihat ke mana saja uang Anda",
     limits: "Atur batas mingguan dan bulanan",
   },
   benefits: {
@@ -47,7 +47,7 @@ export const paywall: Translation<typeof english> = {
   },
   renewal: "Diperpanjang otomatis sampai Anda batalkan di akun toko.",
   freePlan: "Tanpa Pro pun bisa: 5 pindaian gratis tiap tengah malam.",
-  continueFree: "Lanjutkan tanpa Pro",
+  continueFree: "Lanjut tanpa Pro",
   restore: "Pulihkan pembelian",
   notices: {
     cancelled: {
@@ -64,7 +64,7 @@ export const paywall: Translation<typeof english> = {
     },
     offline: {
       title: "Anda sedang offline",
-      message: "Sambungkan ke internet, lalu coba lagi.",
+      message: "Sambungkan internet, lalu coba lagi.",
     },
     unavailable: {
       title: "Toko tidak tersedia",

@@ -53,9 +53,9 @@ export const rates: Translation<typeof english> = {
     better: "{{percent}} lebih baik dari pasar",
     worse: "{{percent}} lebih buruk dari pasar",
     equal: "Sama dengan pasar",
-    implausible: "Jauh dari kurs pasar. Periksa kedua jumlah.",
+    implausible: "Jauh dari kurs pasar. Periksa nominalnya.",
     noMarketRate: "Tidak ada kurs pasar pembanding",
-    hint: "Sertakan biaya dalam jumlah yang dibayar.",
+    hint: "Sertakan juga biaya yang Anda bayar.",
     replaces: "Menggantikan kurs {{currencyCode}} Anda",
     errors: {
       sameCurrency: "Pilih dua mata uang yang berbeda.",

@@ -3,18 +3,18 @@ import type { recovery as english } from "../en/recovery";
 
 export const recovery: Translation<typeof english> = {
   readFailure: {
-    title: "Jurnal tidak dapat dibuka",
+    title: "Jurnal tidak bisa dibuka",
     message:
       "Penyimpanan ponsel tidak merespons. Tidak ada yang diubah atau dihapus. Coba lagi, atau mulai ulang ponsel.",
   },
   saveFailure: {
     title: "Gagal menyimpan",
     message:
-      "Perubahan Anda belum tersimpan. Ponsel mungkin penuh: kosongkan ruang, lalu coba lagi.",
+      "Perubahan Anda belum tersimpan. Memori mungkin penuh: kosongkan ruang, lalu coba lagi.",
   },
   renderError: {
     title: "Terjadi kesalahan",
-    message: "Layar ini tidak dapat ditampilkan. Entri yang tersimpan tetap aman di ponsel ini.",
+    message: "Layar ini tidak bisa ditampilkan. Entri yang tersimpan tetap aman di ponsel ini.",
   },
   newerFormat: {
     title: "Perbarui Berapa untuk melanjutkan",
@@ -22,9 +22,9 @@ export const recovery: Translation<typeof english> = {
       "Jurnal Anda disimpan oleh aplikasi versi lebih baru. Isinya utuh dan akan terbuka setelah Anda memperbarui.",
   },
   damagedData: {
-    title: "Sebagian data tidak terbaca",
+    title: "Sebagian data tak terbaca",
     message:
-      "Data lain sudah dimuat, tetapi beberapa entri atau pengaturan mungkin tidak muncul. Bagian yang tidak terbaca disimpan di Pengaturan, pada Ekspor dan cadangan.",
+      "Data lain sudah dimuat, tetapi beberapa entri atau pengaturan mungkin tidak muncul. Bagian yang tak terbaca disimpan di Pengaturan, pada Ekspor dan cadangan.",
   },
   unknownRoute: {
     title: "Halaman ini tidak ada",

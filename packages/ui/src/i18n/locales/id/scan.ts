@@ -16,7 +16,7 @@ export const scan: Translation<typeof english> = {
   rejectionHints: {
     multiplePrices: "Ada beberapa harga di bingkai.",
     cutOff: "Sebagian harga di luar bingkai.",
-    blurred: "Gambar buram. Jangan goyang.",
+    blurred: "Foto buram. Jangan bergerak.",
   },
   added: "{{amount}} ditambahkan",
   quota: {

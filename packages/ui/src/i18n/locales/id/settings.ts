@@ -33,7 +33,7 @@ export const settings: Translation<typeof english> = {
   },
   version: "Berapa {{version}}",
   homeCurrency: {
-    title: "Ganti ke {{currencyCode}}?",
+    title: "Ubah ke {{currencyCode}}?",
     message:
       "Semua entri dihitung ulang ke {{currencyCode}} dengan kurs saat ini. Harga yang Anda pindai tidak berubah.",
     noRateTitle: "Tidak ada kurs {{previousCurrency}} ke {{currencyCode}}",
@@ -41,7 +41,7 @@ export const settings: Translation<typeof english> = {
       "Batas tidak bisa dikonversi. Entri tanpa kurs belum dikonversi sampai kursnya tersedia.",
     previousLimit: "Saat ini {{amount}}",
     limitRemoved: "Akan dihapus",
-    confirm: "Ganti mata uang",
+    confirm: "Ubah mata uang",
     progress: "Menghitung ulang entri",
     changed: "Mata uang utama kini {{currencyCode}}",
   },

@@ -3,7 +3,7 @@ import type { backup as english } from "../en/backup";
 
 export const backup: Translation<typeof english> = {
   title: "ส่งออกและสำรองข้อมูล",
-  subtitle: "บันทึกของคุณมีอยู่ในเครื่องนี้เท่านั้น",
+  subtitle: "ประวัติของคุณอยู่ในเครื่องนี้เท่านั้น",
   backupSection: "สำรองข้อมูล",
   create: {
     title: "สร้างไฟล์สำรอง",
@@ -50,7 +50,7 @@ export const backup: Translation<typeof english> = {
   },
   restored: {
     title_other: "กู้คืนแล้ว {{formattedCount}} รายการ",
-    message: "ดูได้ในบันทึก",
+    message: "ดูได้ในประวัติ",
   },
   outcomes: {
     settingsRestored: {

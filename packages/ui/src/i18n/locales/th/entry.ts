@@ -10,7 +10,7 @@ export const entry: Translation<typeof english> = {
   changeDate: "เปลี่ยนวันที่: {{date}}",
   lockedDate: {
     title: "วันนั้นเก่ากว่าหนึ่งสัปดาห์",
-    message: "ต้องใช้ Pro จึงจะเห็นรายการนี้ในบันทึก",
+    message: "ต้องใช้ Pro จึงจะเห็นรายการนี้ในประวัติ",
   },
   deleted: "ลบรายการแล้ว",
   scanPrice: "สแกนราคา",

@@ -39,7 +39,7 @@ export const limits: Translation<typeof english> = {
   },
   progress: "{{spentAmount}} จาก {{limitAmount}}",
   approximateAmount: "ประมาณ {{amount}}",
-  noLimit: "ไม่มีวงเงิน",
+  noLimit: "ไม่จำกัด",
   empty: {
     title: "รู้ว่ายังใช้ได้อีกเท่าไร",
     message: "เมื่อตั้งวงเงินรายวัน ทุกราคาจะบอกว่างบวันนี้จะเหลือเท่าไร",

@@ -29,7 +29,7 @@ export const settings: Translation<typeof english> = {
     subtitle: "บันทึกข้อผิดพลาด โดยไม่มีราคา",
     share: "แชร์บันทึกข้อผิดพลาด",
     noErrors: "ยังไม่มีข้อผิดพลาด",
-    errorCount_other: "บันทึกไว้ {{count}} ข้อผิดพลาด",
+    errorCount_other: "พบข้อผิดพลาด {{count}} ครั้ง",
   },
   version: "Berapa {{version}}",
   homeCurrency: {
@@ -40,7 +40,7 @@ export const settings: Translation<typeof english> = {
     previousLimit: "ตอนนี้ {{amount}}",
     limitRemoved: "จะถูกลบ",
     confirm: "เปลี่ยนสกุลเงิน",
-    progress: "กำลังคำนวณรายการใหม่",
+    progress: "กำลังคำนวณยอดใหม่",
     changed: "สกุลเงินหลักเป็น {{currencyCode}} แล้ว",
   },
   display: {

@@ -2,7 +2,7 @@ import type { Translation } from "../../translation";
 import type { summaries as english } from "../en/summaries";
 
 export const summaries: Translation<typeof english> = {
-  subtitle: "เงินของคุณใช้ไปกับอะไร",
+  subtitle: "คุณใช้เงินไปกับอะไร",
   period: "ช่วงเวลา",
   week: {
     label: "สัปดาห์",

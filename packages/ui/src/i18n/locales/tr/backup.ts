@@ -7,7 +7,7 @@ export const backup: Translation<typeof english> = {
   backupSection: "Yedek",
   create: {
     title: "Yedek oluştur",
-    subtitle: "Tüm kayıtlar, oturumlar ve ayarlar tek dosyada",
+    subtitle: "Tüm kayıtlar, listeler ve ayarlar tek dosyada",
   },
   restore: {
     title: "Yedekten geri yükle",
@@ -37,7 +37,7 @@ export const backup: Translation<typeof english> = {
     title: "Bu yedek geri yüklensin mi?",
     subtitle: "{{date}} tarihinde oluşturuldu",
     newEntries: "Eklenecek kayıtlar",
-    newSessions: "Eklenecek oturumlar",
+    newSessions: "Eklenecek listeler",
     existingEntries: "Zaten var olan kayıtlar",
     settings: "Ayarlar",
     backupSettings: "Yedekten alınır",
@@ -54,7 +54,7 @@ export const backup: Translation<typeof english> = {
   restored: {
     title_one: "{{formattedCount}} kayıt geri yüklendi",
     title_other: "{{formattedCount}} kayıt geri yüklendi",
-    message: "Onları Günlük’te bulabilirsiniz.",
+    message: "Defter’de bulabilirsiniz.",
   },
   outcomes: {
     settingsRestored: {
@@ -62,7 +62,7 @@ export const backup: Translation<typeof english> = {
       message: "Yedekte kayıt yok.",
     },
     sessionsRestored: {
-      title: "Oturumlar geri yüklendi",
+      title: "Listeler geri yüklendi",
       message: "Kayıtları zaten bu telefondaydı.",
     },
     nothingToExport: {
@@ -79,18 +79,18 @@ export const backup: Translation<typeof english> = {
     },
     shareFailed: {
       title: "Dosya paylaşılamadı",
-      message: "Telefon dolu olabilir. Yer açıp yeniden deneyin.",
+      message: "Telefon dolu olabilir. Yer açıp tekrar deneyin.",
     },
   },
   refusals: {
     title: "Hiçbir şey geri yüklenmedi",
     tooLarge: "Bu dosya, yedek sınırı olan 50 MB’tan büyük. Başka bir dosya seçin.",
-    unreadable: "Dosya açılamadı. Bu telefona indirip yeniden deneyin.",
+    unreadable: "Dosya açılamadı. Bu telefona indirip tekrar deneyin.",
     empty: "Bu dosya boş. Yeniden indirin veya kopyalayın.",
     notBackup: "Bu bir Berapa yedeği değil. Adı berapa-backup ile başlayan dosyayı seçin.",
     truncated: "Bu yedek eksik veya bozuk. Yeniden indirin veya kopyalayın.",
     newerVersion:
-      "Bu yedek Berapa’nın daha yeni bir sürümünden. Uygulamayı güncelleyip yeniden deneyin.",
+      "Bu yedek Berapa’nın daha yeni bir sürümünden. Uygulamayı güncelleyip tekrar deneyin.",
     invalidField: "Bu yedekte {{fieldPath}} alanı geçersiz. Düzenlenmemiş bir kopya kullanın.",
   },
 };

@@ -10,7 +10,7 @@ export const common: Translation<typeof english> = {
   continue: "Devam",
   delete: "Sil",
   discard: "Vazgeç",
-  dismiss: "Yok say",
+  dismiss: "Gizle",
   done: "Bitti",
   edit: "Düzenle",
   loading: "Yükleniyor",
@@ -27,7 +27,7 @@ export const common: Translation<typeof english> = {
   tabs: {
     scan: "Tara",
     total: "Toplam",
-    journal: "Günlük",
+    journal: "Defter",
     summaries: "Özetler",
     settings: "Ayarlar",
   },

@@ -10,7 +10,7 @@ export const entry: Translation<typeof english> = {
   changeDate: "Tarihi değiştir: {{date}}",
   lockedDate: {
     title: "Bu tarih bir haftadan eski",
-    message: "Bu kayıt Günlük’te yalnızca Pro ile görünür.",
+    message: "Bu kayıt Defter’de yalnızca Pro ile görünür.",
   },
   deleted: "Kayıt silindi",
   scanPrice: "Fiyat tara",

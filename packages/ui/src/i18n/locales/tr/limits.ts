@@ -17,7 +17,7 @@ export const limits: Translation<typeof english> = {
   },
   week: {
     name: "Haftalık limit",
-    span: "Pazartesiden pazara",
+    span: "Pazartesi–Pazar",
     current: "Bu hafta",
     change: "Haftalık limiti değiştir",
     warningTitle: "Haftalık limite yaklaştınız",
@@ -41,7 +41,7 @@ export const limits: Translation<typeof english> = {
   approximateAmount: "Yaklaşık {{amount}}",
   noLimit: "Limit yok",
   empty: {
-    title: "Ne kadar kaldığını bilin",
+    title: "Ne kadar kaldığını görün",
     message: "Günlük limitle her fiyat, bugünkü bütçenizden ne kalacağını gösterir.",
     action: "Günlük limit belirle",
   },

@@ -56,15 +56,15 @@ export const paywall: Translation<typeof english> = {
     },
     failed: {
       title: "Mağaza bir sorun bildirdi",
-      message: "Mağaza hesabınızı kontrol edip yeniden deneyin.",
+      message: "Mağaza hesabınızı kontrol edip tekrar deneyin.",
     },
     timeout: {
       title: "Mağaza zamanında yanıt vermedi",
-      message: "Yeniden deneyin. Ücret alındıysa satın alımları geri yükleyin.",
+      message: "Tekrar deneyin. Ücret alındıysa satın alımları geri yükleyin.",
     },
     offline: {
       title: "Çevrimdışısınız",
-      message: "İnternete bağlanıp yeniden deneyin.",
+      message: "İnternete bağlanıp tekrar deneyin.",
     },
     unavailable: {
       title: "Mağaza kullanılamıyor",

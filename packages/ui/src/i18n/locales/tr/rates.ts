@@ -27,11 +27,11 @@ export const rates: Translation<typeof english> = {
     },
     offline: {
       title: "Çevrimdışısınız",
-      message: "Bağlanıp yeniden deneyin.",
+      message: "Bağlanıp tekrar deneyin.",
     },
     failed: {
       title: "Kurlar yenilenemedi",
-      message: "Hiçbir şey değişmedi. Daha sonra yeniden deneyin.",
+      message: "Hiçbir şey değişmedi. Daha sonra tekrar deneyin.",
     },
   },
   realCost: {

@@ -3,7 +3,7 @@ import type { recovery as english } from "../en/recovery";
 
 export const recovery: Translation<typeof english> = {
   readFailure: {
-    title: "Günlüğünüz açılamadı",
+    title: "Defteriniz açılamadı",
     message:
       "Telefonun depolama alanı yanıt vermedi. Hiçbir şey değişmedi veya silinmedi. Tekrar deneyin ya da telefonu yeniden başlatın.",
   },
@@ -18,7 +18,7 @@ export const recovery: Translation<typeof english> = {
   newerFormat: {
     title: "Devam etmek için Berapa’yı güncelleyin",
     message:
-      "Günlüğünüz uygulamanın daha yeni bir sürümüyle kaydedilmiş. Olduğu gibi duruyor ve güncellemeden sonra açılacak.",
+      "Defteriniz uygulamanın daha yeni bir sürümüyle kaydedilmiş. Olduğu gibi duruyor ve güncellemeden sonra açılacak.",
   },
   damagedData: {
     title: "Bazı veriler okunamadı",

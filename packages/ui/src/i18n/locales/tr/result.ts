@@ -13,9 +13,9 @@ export const result: Translation<typeof english> = {
   rateAge_one: "{{count}} gün önce",
   rateAge_other: "{{count}} gün önce",
   customRate: "Sizin kurunuz",
-  cardFee: "{{percent}} kart ücreti dahil",
-  ratesUnavailable: "Kurlar yok — bir kez internete bağlanın",
-  convertedLater: "Kurlar gelince çevrilecek.",
+  cardFee: "{{percent}} komisyon dahil",
+  ratesUnavailable: "Kur yok — bir kez internete bağlanın",
+  convertedLater: "Kur gelince çevrilecek.",
   thousands: {
     question: "Menülerde binler çoğu kez yazılmaz.",
     accept: "{{amount}} kullan",
