@@ -4,6 +4,12 @@ import { expect, it } from "vitest";
 import { runJsonCommand } from "./run-json-command";
 
 const NATIVE_DIRECTORIES = { ios: ["ios", "apple"], android: ["android"] };
+const NATIVE_BUILDS = [
+  ["apps/mobile", "ios"],
+  ["apps/mobile", "android"],
+  ["dev", "ios"],
+  ["dev", "android"],
+];
 const APP_WORKSPACES = [
   "apps/mobile",
   ...readdirSync("packages").map((name) => `packages/${name}`),
@@ -35,16 +41,21 @@ function listLinkedPackages(workspace, platform) {
   ];
 }
 
-it.each([
-  ["apps/mobile", "ios"],
-  ["apps/mobile", "android"],
-  ["dev", "ios"],
-  ["dev", "android"],
-])("links every native dependency into %s for %s", (workspace, platform) => {
+it.each(NATIVE_BUILDS)("links every native dependency into %s for %s", (workspace, platform) => {
   const nativeDependencies = listNativeDependencies(platform);
 
   expect(nativeDependencies).toContain("onnxruntime-react-native");
   expect(listLinkedPackages(workspace, platform)).toEqual(
     expect.arrayContaining(nativeDependencies),
   );
+});
+
+// The precompiled module ignores the patch and `barcodeScannerEnabled`.
+it.each(NATIVE_BUILDS)("builds expo-camera from source in %s for %s", (workspace, platform) => {
+  const { configuration } = runJsonCommand(
+    workspace,
+    `expo-modules-autolinking resolve --platform ${platform}`,
+  );
+
+  expect(configuration).toEqual({ buildFromSource: ["expo-camera"] });
 });

@@ -51,7 +51,7 @@ describe("getCameraFrameCrop", () => {
     expect(crop.sourceRectangle).toEqual({ x: 0, y: 0, width: 400, height: 232 });
   });
 
-  it("throws for a picture taken with the phone held sideways", () => {
+  it("throws for a picture that is rotated relative to the preview", () => {
     expect(() => getCameraFrameCrop({ width: 1600, height: 1200 }, geometry)).toThrow(
       "pictureSize 1600x1200 is rotated relative to the preview",
     );

@@ -64,8 +64,8 @@ function isLandscape(size: Size): boolean {
  */
 export function getCameraFrameCrop(pictureSize: Size, geometry: CaptureGeometry): FrameCrop {
   const { previewSize } = geometry;
-  // Both platforms rotate the picture with the device, even under a portrait lock. The direction
-  // is unknown, and a crop on the wrong side could contain a neighbouring price.
+  // The expo-camera patch keeps the picture in the preview's orientation. In a rotated picture,
+  // the crop could contain a neighbouring price.
   if (isLandscape(pictureSize) && !isLandscape(previewSize)) {
     throw new RangeError(
       `pictureSize ${pictureSize.width}x${pictureSize.height} is rotated relative to the preview`,
