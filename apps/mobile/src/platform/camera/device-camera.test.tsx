@@ -1,5 +1,5 @@
 import { render, screen } from "@testing-library/react-native";
-import { CameraView } from "expo-camera";
+import { Camera, CameraView } from "expo-camera";
 import { Platform } from "react-native";
 import { createDeviceCamera } from "./device-camera";
 
@@ -39,6 +39,32 @@ it("rejects captureFrame after Preview is unmounted", async () => {
   screen.unmount();
 
   await expect(camera.captureFrame(geometry)).rejects.toThrow("requires a mounted Preview");
+});
+
+describe("getPermission", () => {
+  function mockDenial(canAskAgain) {
+    const response = { status: "denied", canAskAgain };
+    jest.spyOn(Camera, "getCameraPermissionsAsync").mockResolvedValue(response);
+    jest.spyOn(Camera, "requestCameraPermissionsAsync").mockResolvedValue(response);
+  }
+
+  it.each([
+    [true, "undetermined"],
+    [false, "denied"],
+  ])("for a stored denial with canAskAgain=%s returns %s", async (canAskAgain, expected) => {
+    mockDenial(canAskAgain);
+
+    expect(await createDeviceCamera(jest.fn()).getPermission()).toBe(expected);
+  });
+
+  it("returns denied after the user has refused a request", async () => {
+    mockDenial(true);
+    const camera = createDeviceCamera(jest.fn());
+
+    await camera.requestPermission();
+
+    expect(await camera.getPermission()).toBe("denied");
+  });
 });
 
 it("enables the torch when isTorchOn is true", () => {

@@ -1,4 +1,4 @@
-import type { Camera, CaptureGeometry } from "@berapa/client/scan/camera";
+import type { Camera, CameraPermission, CaptureGeometry } from "@berapa/client/scan/camera";
 import type { Frame } from "@berapa/core/recognition/text-recognizer";
 import { type CameraView, Camera as ExpoCamera } from "expo-camera";
 import { createElement, createRef } from "react";
@@ -11,11 +11,24 @@ export type ConsumePicture = (pictureUri: string, geometry: CaptureGeometry) => 
 
 export function createDeviceCamera(consumePicture: ConsumePicture): Camera {
   const cameraRef = createRef<CameraView>();
+  let wasRequestDenied = false;
+
+  async function getPermission(): Promise<CameraPermission> {
+    const { status, canAskAgain } = await ExpoCamera.getCameraPermissionsAsync();
+    // Android also reports "denied" after a grant of "Only this time" has expired.
+    return status === "denied" && canAskAgain && !wasRequestDenied ? "undetermined" : status;
+  }
+
+  async function requestPermission(): Promise<CameraPermission> {
+    const { status } = await ExpoCamera.requestCameraPermissionsAsync();
+    wasRequestDenied = status === "denied";
+    return status;
+  }
 
   return {
     Preview: (props) => createElement(CameraPreview, { ...props, cameraRef }),
-    getPermission: async () => (await ExpoCamera.getCameraPermissionsAsync()).status,
-    requestPermission: async () => (await ExpoCamera.requestCameraPermissionsAsync()).status,
+    getPermission,
+    requestPermission,
     openSystemSettings: () => Linking.openSettings(),
     async captureFrame(geometry) {
       if (cameraRef.current === null) {
