@@ -2,7 +2,6 @@ import { createDeviceCamera } from "@berapa/mobile/platform/camera/device-camera
 import { getCoverBounds, getFrameCrop } from "@berapa/mobile/platform/camera/frame-crop";
 import { registerApp } from "@berapa/mobile/register-app";
 import { registerRootComponent } from "expo";
-import { TextInput } from "react-native";
 import { DevShell } from "../panel/dev-shell";
 import { createDevServices } from "../services/create-dev-services";
 import { DEV_SETTINGS_KEY } from "../settings/dev-settings";
@@ -11,6 +10,7 @@ import { BrowserDatePicker } from "./browser-date-picker";
 import { browserFiles } from "./browser-files";
 import { createBrowserTextRecognizer } from "./browser-text-recognizer";
 import { cropImage, pickPhoto } from "./canvas-images";
+import { defineMissingApis } from "./define-missing-apis";
 import { MIN_PREVIEW_PAGE_WIDTH, PreviewPage } from "./preview-page";
 import { simulateFontScale } from "./simulate-font-scale";
 
@@ -46,9 +46,7 @@ function registerBrowserApp(isEmbedded: boolean): void {
   ));
 }
 
-// BottomSheetTextInput calls this on blur, and react-native-web lacks it.
-Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
-
+defineMissingApis();
 if (window.simulatedFontScale !== undefined) {
   simulateFontScale(window.simulatedFontScale);
 }

@@ -5,7 +5,7 @@ import { UiProvider } from "@berapa/ui/shell/ui-provider";
 import { hideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, type ReactNode, useEffect } from "react";
-import { useColorScheme } from "react-native";
+import { Appearance as SystemAppearance, useColorScheme } from "react-native";
 
 /** `language` and `appearance` follow the device when omitted, as before settings are read. */
 type AppUiProviderProps = {
@@ -25,6 +25,11 @@ export function AppUiProvider({
   const colorScheme = appearance === "system" ? systemColorScheme : appearance;
 
   useEffect(() => void hideAsync(), []);
+
+  // The date dialog, the share sheet and scroll indicators take their theme from the system.
+  useEffect(() => {
+    SystemAppearance.setColorScheme(appearance === "system" ? "unspecified" : appearance);
+  }, [appearance]);
 
   return (
     <UiProvider

@@ -1,6 +1,8 @@
 import { TabBar, type TabName } from "@berapa/ui/shell/tab-bar";
+import { IsScreenFocusedContext } from "@berapa/ui/states/is-screen-focused-context";
+import { useIsFocused } from "expo-router";
 import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
-import type { ReactElement } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
 
 /** Scan is the index route; every other route has the name of its tab. */
 const SCAN_ROUTE_NAME = "index";
@@ -16,6 +18,20 @@ function renderTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   return <TabBar activeTab={activeTab} onSelectTab={handleSelectTab} />;
 }
 
+function ScreenFocusProvider({ children }: PropsWithChildren): ReactElement {
+  return <IsScreenFocusedContext value={useIsFocused()}>{children}</IsScreenFocusedContext>;
+}
+
+function renderScreenLayout({ children }: PropsWithChildren): ReactElement {
+  return <ScreenFocusProvider>{children}</ScreenFocusProvider>;
+}
+
 export function TabsLayout(): ReactElement {
-  return <Tabs tabBar={renderTabBar} screenOptions={{ headerShown: false }} />;
+  return (
+    <Tabs
+      tabBar={renderTabBar}
+      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false }}
+    />
+  );
 }

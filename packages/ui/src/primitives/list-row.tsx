@@ -2,6 +2,7 @@ import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
 import type { ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
+import { useTranslate } from "../i18n/use-translate";
 import { useTheme } from "../theme/theme";
 import { RowLayout, type RowProps } from "./row-layout";
 
@@ -16,9 +17,9 @@ export function ListRow({
   ...rowProps
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
+  const t = useTranslate();
   return (
     <RowLayout
-      aria-busy={accessory === "spinner"}
       onPress={onPress}
       indicator={
         <>
@@ -26,7 +27,13 @@ export function ListRow({
           {accessory === "check" && (
             <CheckIcon size={20} weight="bold" color={colors.primaryText} />
           )}
-          {accessory === "spinner" && <ActivityIndicator aria-hidden color={colors.primaryText} />}
+          {/* Not `aria-busy`: on Android it permanently replaces the row's text with "busy". */}
+          {accessory === "spinner" && (
+            <ActivityIndicator
+              accessibilityLabel={t("common.loading")}
+              color={colors.primaryText}
+            />
+          )}
         </>
       }
       {...rowProps}

@@ -3,12 +3,12 @@ import { ScrollView } from "react-native";
 import Animated from "react-native-reanimated";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { AppText } from "../primitives/app-text";
-import { useAnnouncement } from "../states/use-announcement";
 import { createThemedStyles } from "../theme/create-themed-styles";
 import { RADIUS, SPACE } from "../theme/tokens";
 import { Backdrop } from "./backdrop";
 import { Overlay } from "./overlay";
 import { useOverlayOpacity } from "./overlay-layer";
+import { useScreenReaderFocus } from "./use-screen-reader-focus";
 
 type DialogCardProps = {
   title: string;
@@ -33,10 +33,11 @@ export function Dialog({
 function DialogCard({ title, message, onClose, children }: DialogCardProps): ReactElement {
   const styles = useStyles();
   const opacity = useOverlayOpacity();
-  useAnnouncement(title);
+  const cardRef = useScreenReaderFocus();
   return (
     <SafeAreaView style={styles.container}>
       <Animated.View
+        ref={cardRef}
         role="alertdialog"
         aria-label={title}
         onAccessibilityEscape={onClose}

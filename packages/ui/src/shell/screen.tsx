@@ -3,6 +3,7 @@ import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles } from "../theme/create-themed-styles";
 import { SPACE } from "../theme/tokens";
+import { calculateBottomPadding } from "./bottom-padding";
 
 type ScreenProps = {
   /** Stays above the content. */
@@ -28,7 +29,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const bottomPadding = Math.max(hasTabBar ? 0 : insets.bottom, SPACE.cardGap);
+  const bottomPadding = calculateBottomPadding(hasTabBar ? 0 : insets.bottom, SPACE.cardGap);
   const contentStyle = [styles.content, hasSideMargins && styles.sideMargins];
 
   return (

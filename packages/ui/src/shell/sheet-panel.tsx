@@ -3,13 +3,14 @@ import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState
 import { View } from "react-native";
 import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useAnnouncement } from "../states/use-announcement";
 import { createThemedStyles } from "../theme/create-themed-styles";
 import { MOTION, RADIUS, SPACE } from "../theme/tokens";
+import { calculateBottomPadding } from "./bottom-padding";
 import { IsInSheetContext } from "./is-in-sheet-context";
 import { useIsOverlayOpen } from "./overlay-layer";
 import { ScreenHeader } from "./screen-header";
 import { SheetScrollView } from "./sheet-scroll-view";
+import { useScreenReaderFocus } from "./use-screen-reader-focus";
 
 const HANDLE_HEIGHT = 24;
 const ANIMATION_CONFIG = {
@@ -20,7 +21,7 @@ const ANIMATION_CONFIG = {
 export type SheetPanelContent = {
   title: string;
   subtitle?: string;
-  /** Spoken by screen readers on opening and on change. Defaults to `title`. */
+  /** Spoken by screen readers on opening and on change. */
   announcement?: string;
   /** Keeps `title` for screen readers only, for content that has its own header. */
   isTitleHidden?: boolean;
@@ -38,7 +39,7 @@ type SheetPanelProps = SheetPanelContent & { isSwipeEnabled: boolean; onRequestC
 export function SheetPanel({
   title,
   subtitle,
-  announcement = title,
+  announcement,
   isTitleHidden = false,
   headerTrailing,
   hasCloseButton = false,
@@ -52,7 +53,7 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const isOpen = useIsOverlayOpen();
   const sheetRef = useRef<BottomSheet>(null);
-  useAnnouncement(announcement);
+  const dialogRef = useScreenReaderFocus(announcement);
 
   // The library's dynamic sizing measures only the scroll view, which excludes the footer.
   const [contentHeight, setContentHeight] = useState(0);
@@ -74,7 +75,8 @@ export function SheetPanel({
       onClose={hasCloseButton ? onRequestClose : undefined}
     />
   );
-  const bottomPadding = isFullHeight && !footer ? 0 : Math.max(insets.bottom, SPACE.lg);
+  const bottomPadding =
+    isFullHeight && !footer ? 0 : calculateBottomPadding(insets.bottom, SPACE.lg);
 
   return (
     <BottomSheet
@@ -99,6 +101,9 @@ export function SheetPanel({
     >
       <IsInSheetContext value={true}>
         <View
+          ref={dialogRef}
+          // A flattened view receives neither the focus nor VoiceOver's escape gesture.
+          collapsable={false}
           role="dialog"
           aria-label={title}
           onAccessibilityEscape={onRequestClose}

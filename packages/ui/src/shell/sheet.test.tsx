@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { BackHandler, Platform, Text } from "react-native";
+import { AccessibilityInfo, BackHandler, Platform, Text } from "react-native";
 import { renderComponent } from "../../test/render-component";
 import { ProgressDialog } from "../states/progress-dialog";
 import { Sheet } from "./sheet";
@@ -22,6 +22,13 @@ it("hides the screen behind it from screen readers", () => {
     </>,
   );
   expect(screen.queryByText("Screen content")).toBeNull();
+});
+
+it("takes the screen reader focus once it has animated in", () => {
+  renderComponent(createSheet());
+  act(() => jest.advanceTimersByTime(250));
+  const [view, eventType] = AccessibilityInfo.sendAccessibilityEvent.mock.lastCall;
+  expect([view.props["aria-label"], eventType]).toEqual(["Edit entry", "focus"]);
 });
 
 it.each([

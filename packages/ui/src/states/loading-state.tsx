@@ -12,7 +12,7 @@ export function LoadingState({ message }: { message?: string }): ReactElement {
     <View style={styles.container}>
       <ActivityIndicator
         accessible
-        aria-label={t("common.loading")}
+        accessibilityLabel={t("common.loading")}
         size="large"
         color={colors.primaryText}
       />

@@ -21,7 +21,7 @@ export function ProgressDialog({ progress, ...dialogProps }: ProgressDialogProps
       <View style={styles.indicator}>
         {progress === undefined ? (
           <ActivityIndicator
-            aria-label={dialogProps.title}
+            accessibilityLabel={dialogProps.title}
             size="large"
             color={colors.primaryText}
           />

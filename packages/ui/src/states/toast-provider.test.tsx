@@ -18,7 +18,10 @@ function pressButton(name) {
 it("announces the message", () => {
   renderComponent(<DeleteButton />);
   pressButton("Delete");
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("Entry deleted");
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+    "Entry deleted",
+    { queue: true },
+  );
 });
 
 it("calls onUndo when Undo is pressed", () => {

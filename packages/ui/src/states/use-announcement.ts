@@ -1,11 +1,14 @@
-import { useEffect } from "react";
+import { useContext, useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
+import { IsScreenFocusedContext } from "./is-screen-focused-context";
 
-/** Speaks `message` through VoiceOver or TalkBack on mount and whenever it changes. */
+/** Speaks `message` through VoiceOver or TalkBack when it comes into view or changes. */
 export function useAnnouncement(message: string | null): void {
+  const isScreenFocused = useContext(IsScreenFocusedContext);
   useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
+    if (message && isScreenFocused) {
+      // Without `queue`, VoiceOver cuts off a limit warning for the confirmation that follows it.
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
     }
-  }, [message]);
+  }, [message, isScreenFocused]);
 }

@@ -112,6 +112,7 @@ function TextPlaceholder(bounds: { x: number; y: number; width: number }): React
 }
 
 const styles = StyleSheet.create({
-  canvas: { position: "absolute", inset: -BLUR_MARGIN, overflow: "hidden" },
-  drawing: { position: "absolute", opacity: 0.75 },
+  // The native Svg applies an opacity in its own style twice.
+  canvas: { position: "absolute", inset: -BLUR_MARGIN, overflow: "hidden", opacity: 0.75 },
+  drawing: { position: "absolute" },
 });

@@ -1,13 +1,12 @@
-import { createFixedRateSet } from "@berapa/dev/fakes/fake-rate-source";
-import { renderApp } from "@berapa/test/support/render-app";
-import { findResult, pressButtons, scanPrice } from "@berapa/test/support/scan-actions";
+import { advanceTimers, renderApp } from "@berapa/test/support/render-app";
+import { findResult, pressButtons, scanPrice } from "@berapa/test/support/screen-actions";
+import { STALE_RATE_SET } from "@berapa/test/support/seed-values";
 import { loadEntries, loadTestStores } from "@berapa/test/support/test-stores";
 import { describe, expect, it } from "@jest/globals";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
 const CUSTOM_RATES = { IDR: { paidCurrency: "USD", paidAmount: "100", receivedAmount: "1750000" } };
-const STALE_RATE_SET = createFixedRateSet("2027-01-04T08:00:00.000Z");
 
 function setOffline({ connectivity }) {
   connectivity.setOnline(false);
@@ -38,9 +37,11 @@ describe("the conversion", () => {
 
   it("is announced to screen readers", async () => {
     await renderResult();
+    await advanceTimers(250);
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
       "15,000\u00a0IDR = 0.94\u00a0USD",
+      { queue: true },
     );
   });
 
@@ -153,7 +154,7 @@ describe("adding", () => {
     expect(await loadStoredEntries(services)).toEqual([]);
   });
 
-  it("saves an entry without rates, and converts it when they arrive", async () => {
+  it("converts an entry saved without rates when they arrive", async () => {
     const { user, services } = await renderResult({ rateSet: null, beforeLaunch: setOffline });
     await pressButtons(user, "Add to total");
     await screen.findByText("1 entry not converted");
