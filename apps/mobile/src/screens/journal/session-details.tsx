@@ -57,7 +57,7 @@ export function SessionDetails({ journalSession, onBack }: SessionDetailsProps):
           session={session}
           entryCount={entries.length}
           onChange={setOverlayName}
-          onDeleted={onBack}
+          onBack={onBack}
         />
       )}
     </Screen>

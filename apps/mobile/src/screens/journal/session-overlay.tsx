@@ -18,7 +18,7 @@ type SessionOverlayProps = {
   entryCount: number;
   /** Null closes the overlay. */
   onChange(name: SessionOverlayName | null): void;
-  onDeleted(): void;
+  onBack(): void;
 };
 
 /** The menu of a closed session, or the sheet or dialog of one of its actions. */
@@ -27,7 +27,7 @@ export function SessionOverlay({
   session,
   entryCount,
   onChange,
-  onDeleted,
+  onBack,
 }: SessionOverlayProps): ReactElement {
   const t = useTranslate();
   const stores = useAppStores();
@@ -56,11 +56,11 @@ export function SessionOverlay({
     }
   }
 
-  async function handleDelete(): Promise<void> {
+  function handleDelete(): void {
     closeOverlay();
-    if (await offerUndo(deleteClosedSession(stores, session.id), t("journal.session.deleted"))) {
-      onDeleted();
-    }
+    // Navigates first, so that the back transition shows the session and not its empty state.
+    onBack();
+    void offerUndo(deleteClosedSession(stores, session.id), t("journal.session.deleted"));
   }
 
   switch (name) {
