@@ -19,6 +19,9 @@ const SECOND_DETECTION_SIDE = 448;
 const MIN_COMPETING_HEIGHT = 0.9;
 /** Bounds the time spent on a full page of text. */
 const MAX_LINE_COUNT = 30;
+const MIN_MAIN_PRICE_DIGIT_COUNT = 3;
+/** A region this many times as wide as a known line holds more text than it. */
+const MIN_WIDER_REGION_RATIO = 1.2;
 
 /**
  * Returns the lines of `frame` that can affect which price is selected. The detector sometimes
@@ -35,23 +38,23 @@ async function readCompetingLines(
   models: Models,
   frame: Frame,
   detectionSide: number,
-  knownLines: readonly TextLine[],
+  knownLines: TextLine[],
 ): Promise<TextLine[]> {
   const regions = mergeRegions(await detectRegions(models.runDetection, frame, detectionSide));
+  const newRegions = regions.filter(
+    (region) => !knownLines.some((line) => isSameText(region, line)),
+  );
+
   const lines = [...knownLines];
-  for (const region of regions.filter(
-    (other) => !knownLines.some((line) => isAlreadyRead(other, line)),
-  )) {
-    const priceHeight = Math.max(0, ...findFrameCandidates(lines, frame).map(getWeightedHeight));
-    if (region.height < MIN_COMPETING_HEIGHT * priceHeight || lines.length >= MAX_LINE_COUNT) {
+  let priceHeight = getMaxPriceHeight(knownLines, frame);
+  for (const region of newRegions.slice(0, MAX_LINE_COUNT - knownLines.length)) {
+    if (region.height < MIN_COMPETING_HEIGHT * priceHeight) {
       break;
     }
-    lines.push(
-      await readLine(
-        { models, frame, region },
-        regions.filter((other) => other !== region),
-      ),
-    );
+    const otherRegions = regions.filter((other) => other !== region);
+    const line = await readLine({ models, frame, region }, otherRegions);
+    lines.push(line);
+    priceHeight = Math.max(priceHeight, getMaxPriceHeight([line], frame));
   }
   return lines;
 }
@@ -60,17 +63,22 @@ function findFrameCandidates(lines: TextLine[], { framingBox }: Frame): PriceCan
   return findCandidates(lines, framingBox, ASSUMED_SOURCE_CURRENCY);
 }
 
+function getMaxPriceHeight(lines: TextLine[], frame: Frame): number {
+  return Math.max(0, ...findFrameCandidates(lines, frame).map(getWeightedHeight));
+}
+
 function isLikelyMainPrice({ expression, digits }: PriceCandidate): boolean {
   return (
-    (digits.length > 2 || expression.multiplier > 1) &&
+    (digits.length >= MIN_MAIN_PRICE_DIGIT_COUNT || expression.multiplier > 1) &&
     !isSecondaryPrice(expression) &&
     digits.every(({ defect }) => defect !== "struckThrough")
   );
 }
 
-function isAlreadyRead(region: Region, line: TextLine): boolean {
+/** A wider region around a word may include its number: "8 ribu" after "ribu". */
+function isSameText(region: Region, line: TextLine): boolean {
   const box = getBoundingBox(region);
-  return (
-    isCenterInside(box, line.box) && (/\d/.test(line.text) || box.width < 1.2 * line.box.width)
-  );
+  const mayAddNumber =
+    !/\d/.test(line.text) && box.width >= MIN_WIDER_REGION_RATIO * line.box.width;
+  return isCenterInside(box, line.box) && !mayAddNumber;
 }

@@ -10,6 +10,8 @@ import type { PriceCandidate } from "./price-candidate";
 
 /** Digits are clearly taller from this ratio. */
 const CLEAR_HEIGHT_RATIO = 1.25;
+/** Perspective can make one of two equal prices taller by up to this ratio. */
+const MAX_PERSPECTIVE_RATIO = 1.4;
 /** Clearly less central: offset ≥ the other offset × ratio + margin, in halves of the framing box. */
 const CLEAR_OFFSET_RATIO = 2;
 const CLEAR_OFFSET_MARGIN = 0.35;
@@ -119,6 +121,20 @@ function isOutrankedTarget(
   );
 }
 
+/** True when `other` is nearer to the center and may look smaller only through perspective. */
+function isPossibleTarget(
+  other: PriceCandidate,
+  selected: PriceCandidate,
+  framingBox: Rectangle,
+): boolean {
+  return (
+    other.reading.status === "accepted" &&
+    hasPriceFormat(other.expression) === hasPriceFormat(selected.expression) &&
+    getWeightedHeight(other) * MAX_PERSPECTIVE_RATIO > getWeightedHeight(selected) &&
+    getCenterDistance(other, framingBox) < getCenterDistance(selected, framingBox)
+  );
+}
+
 /** Selects by digit height, then by centrality. Returns null for a tie between different values. */
 export function findDominantCandidate(
   candidates: PriceCandidate[],
@@ -141,6 +157,7 @@ export function findDominantCandidate(
   const tiedCandidates = [
     ...tallestCandidates.filter((other) => !isClearlyMoreCentral(selected, other, framingBox)),
     ...candidates.filter((other) => isOutrankedTarget(other, selected, framingBox)),
+    ...candidates.filter((other) => isPossibleTarget(other, selected, framingBox)),
     ...(formattedPrice && isPartOfName(selected) ? [formattedPrice] : []),
   ];
   return tiedCandidates.every((other) => haveEqualValue(selected, other)) ? selected : null;

@@ -53,6 +53,11 @@ describe("ranking", () => {
     expect(readLines(lines).amount).toBe("45");
   });
 
+  it("rejects a price that is only 1.3 times as tall as a more central one", () => {
+    const lines = [createLine("35 TL"), createLine("45 TL", { centerY: 50, height: 52 })];
+    expect(readLines(lines).reason).toBe("multiplePrices");
+  });
+
   it("prefers the central price among similar heights", () => {
     const lines = [createLine("45 TL", { centerY: 50, height: 44 }), createLine("35 TL")];
     expect(readLines(lines).amount).toBe("35");

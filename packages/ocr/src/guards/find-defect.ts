@@ -1,4 +1,4 @@
-import type { Rectangle, Size } from "@berapa/core/recognition/geometry";
+import type { Size } from "@berapa/core/recognition/geometry";
 import type { CharacterDefect } from "@berapa/core/recognition/text-recognizer";
 import type { Region } from "../image/region";
 import type { NumberLayout } from "../layout/number-layout";
@@ -22,14 +22,4 @@ export function findDefect(
     return "struckThrough";
   }
   return hasUndersizedDigit(layout) ? "partlyRead" : null;
-}
-
-/** A word at the edge of the frame may be the remainder of another word: the "TL" of "TTL". */
-export function findLetterDefect(
-  frameSize: Size,
-  { x, y, width, height }: Rectangle,
-): CharacterDefect | null {
-  const horizontalDistance = Math.min(x, frameSize.width - x - width);
-  const verticalDistance = Math.min(y, frameSize.height - y - height);
-  return horizontalDistance < width || verticalDistance < width / 2 ? "cutOff" : null;
 }

@@ -3,7 +3,7 @@ import { type Bounds, getHeight } from "../image/bounds";
 import { PLANE_COUNT, type PlanarImage } from "../image/sample-region";
 import { getMedian } from "../image/statistics";
 
-// Fractions of the typical energy of a text row, above the noise.
+/** A fraction of the typical energy of a text row, above the noise. */
 const MIN_TEXT_ENERGY = 0.25;
 /** The rows by which the text may exceed the estimate. */
 const MAX_OVERSHOOT = 3;
@@ -19,14 +19,11 @@ export function findTextRows(image: PlanarImage, estimate: Bounds): Bounds {
   const textRows = [...energies.keys()].filter(
     (y) => y >= coreTop && y < coreBottom && (energies[y] ?? 0) > MIN_TEXT_ENERGY,
   );
+  const [firstRow, lastRow] = [textRows[0] ?? coreTop, textRows.at(-1) ?? coreBottom];
   return {
     ...estimate,
-    top: findBoundaryRow(energies, textRows[0] ?? coreTop, estimate.top - MAX_OVERSHOOT) + 1,
-    bottom: findBoundaryRow(
-      energies,
-      textRows.at(-1) ?? coreBottom,
-      estimate.bottom + MAX_OVERSHOOT,
-    ),
+    top: findBoundaryRow(energies, firstRow, estimate.top - MAX_OVERSHOOT) + 1,
+    bottom: findBoundaryRow(energies, lastRow, estimate.bottom + MAX_OVERSHOOT),
   };
 }
 

@@ -4,7 +4,7 @@ import { findComponents } from "../image/find-components";
 import { getQuantile } from "../image/statistics";
 import {
   findMatches,
-  isDigit,
+  getFullSizeDigits,
   type LineCharacter,
   SEPARATED_GROUP,
 } from "../recognition/line-character";
@@ -15,6 +15,8 @@ const MIN_COLUMN_VALUE = 0.4;
 // In digit heights.
 const SEPARATOR_FREE_HEIGHT = 0.6;
 const MAX_DIGIT_WIDTH = 0.7;
+/** The foot of a 1 lies below the measured rows. */
+const FOOT_SERIF_WIDTH = 0.1;
 const MIN_EXCESS_GAP = 0.22;
 /** Stands in for the other gaps of a number that has only two digits. */
 const WIDEST_NORMAL_GAP = 0.26;
@@ -23,7 +25,13 @@ const WIDEST_NORMAL_GAP = 0.26;
 const NARROW_DIGIT_PADDING = 0.4;
 const USUAL_WIDTH_QUANTILE = 0.75;
 
+/** A skipped gap is about as wide as the gap around a separator that was read. */
+const MIN_SEPARATOR_GAP_RATIO = 0.7;
+
 type Gap = { x: number; width: number };
+
+/** From the previous full-size digit to `digit`. */
+type Step = { digit: LineCharacter; gapWidth: number; hasSeparator: boolean };
 
 /**
  * Returns a digit that was read as adjacent to the previous one but stands clearly apart from it:
@@ -31,26 +39,35 @@ type Gap = { x: number; width: number };
  */
 export function findDigitAfterUnreadGap(layout: NumberLayout): LineCharacter | undefined {
   const { characters } = layout;
-  const gaps = findGaps(layout);
-  const adjacentDigits = characters.flatMap((digit, index) => {
-    const previous = characters[index - 1];
-    const isAdjacent = previous && isDigit(previous) && isDigit(digit) && !digit.isSmall;
-    return isAdjacent ? [{ digit, gapWidth: getNearestGapWidth(gaps, previous.x, digit.x) }] : [];
-  });
-
-  const [widest, secondWidest] = adjacentDigits.sort(
-    (first, second) => second.gapWidth - first.gapWidth,
-  );
-  if (
-    widest === undefined ||
-    findMatches(characters, SEPARATED_GROUP).flat().includes(widest.digit)
-  ) {
+  const steps = measureSteps(layout).sort((first, second) => second.gapWidth - first.gapWidth);
+  const [widest, secondWidest] = steps.filter(({ hasSeparator }) => !hasSeparator);
+  if (!widest || findMatches(characters, SEPARATED_GROUP).flat().includes(widest.digit)) {
     return undefined;
   }
   // Widely spaced digits have wide spaces too.
   const normalGap = secondWidest?.gapWidth ?? WIDEST_NORMAL_GAP;
-  const minUnreadGap = normalGap + Math.max(MIN_EXCESS_GAP, normalGap);
+  const separatorGap = steps.find(({ hasSeparator }) => hasSeparator)?.gapWidth ?? 0;
+  const minUnreadGap = Math.max(
+    normalGap + MIN_EXCESS_GAP,
+    2 * normalGap,
+    MIN_SEPARATOR_GAP_RATIO * separatorGap,
+  );
   return widest.gapWidth >= minUnreadGap ? widest.digit : undefined;
+}
+
+function measureSteps(layout: NumberLayout): Step[] {
+  const { characters } = layout;
+  const gaps = findGaps(layout);
+  return getFullSizeDigits(characters).flatMap((digit, index, digits) => {
+    const previous = digits[index - 1];
+    if (previous === undefined) {
+      return [];
+    }
+    const hasSeparator = characters.indexOf(digit) - characters.indexOf(previous) > 1;
+    const serifWidth = previous.text === "1" ? FOOT_SERIF_WIDTH : 0;
+    const gapWidth = getNearestGapWidth(gaps, previous.x, digit.x) - serifWidth;
+    return [{ digit, hasSeparator, gapWidth }];
+  });
 }
 
 /** 0 when the digits at `leftX` and `rightX` touch. */

@@ -16,7 +16,7 @@ import {
 import { createSubregion, getOwnBounds, type Region } from "../image/region";
 import { sampleRegion } from "../image/sample-region";
 import { getMedian } from "../image/statistics";
-import { getFullSizeDigits, type LineCharacter } from "../recognition/line-character";
+import { getFullSizeDigits, type Reading } from "../recognition/line-character";
 import { extractForeground } from "./extract-foreground";
 import { findGlyphs } from "./find-glyphs";
 import { findTextRows } from "./find-text-rows";
@@ -43,11 +43,7 @@ const DIGIT_POSITION_TOLERANCE = 0.05;
  * Measures a number from the pixels. The detector's region is too loose to compare sizes by, and
  * the recognition model gives only an approximate x for each of `characters`.
  */
-export function measureNumber(
-  frame: Frame,
-  region: Region,
-  characters: readonly LineCharacter[],
-): NumberLayout {
+export function measureNumber(frame: Frame, region: Region, characters: Reading): NumberLayout {
   const digits = getFullSizeDigits(characters);
   const digitSpan = uniteBounds(
     digits.map(({ x }) => ({ ...getOwnBounds(region), left: x, right: x })),

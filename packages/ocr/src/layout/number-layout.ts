@@ -1,6 +1,6 @@
 import type { Bounds } from "../image/bounds";
 import type { GrayImage } from "../image/find-components";
-import type { LineCharacter } from "../recognition/line-character";
+import type { Reading } from "../recognition/line-character";
 
 /**
  * A number and its surroundings, upright and at a fixed scale, from 0 on the background to about
@@ -11,7 +11,7 @@ export type NumberPatch = GrayImage & { digitBounds: Bounds };
 /** A number as measured from the pixels, in the local coordinates of its line's region. */
 export type NumberLayout = {
   /** Its digits and the separators between them. */
-  characters: readonly LineCharacter[];
+  characters: Reading;
   /** Of the full-size digits. */
   bounds: Bounds;
   digitHeight: number;

@@ -1,10 +1,11 @@
 import type { Rectangle } from "@berapa/core/recognition/geometry";
 import type { TextCharacter, TextLine } from "@berapa/core/recognition/text-recognizer";
-import { findDefect, findLetterDefect } from "../guards/find-defect";
+import { findDefect } from "../guards/find-defect";
+import { isNearEdge } from "../guards/is-near-edge";
 import { getCenterY } from "../image/bounds";
 import { getBoundingBox, type Region, toFramePoint } from "../image/region";
 import type { NumberLayout } from "../layout/number-layout";
-import { getText, type LineCharacter } from "../recognition/line-character";
+import { getText, type Reading } from "../recognition/line-character";
 import type { LineSource } from "../recognition/read-characters";
 
 /** For characters that are not measured: their share of the region's height. */
@@ -14,23 +15,22 @@ const TYPICAL_ASPECT_RATIO = 0.6;
 /** Gives each digit the measured position, height and defect of its number, in frame pixels. */
 export function buildTextLine(
   { frame, region }: LineSource,
-  line: readonly LineCharacter[],
+  reading: Reading,
   layouts: readonly NumberLayout[],
 ): TextLine {
   const numbers = layouts.map((layout) => ({ layout, defect: findDefect(frame, region, layout) }));
-  const characters = line.map((character): TextCharacter => {
-    const number = numbers.find(({ layout }) =>
-      layout.characters.some(({ x }) => x === character.x),
-    );
-    const { x, defect, ...properties } = character;
+  const characters = reading.map(({ x, ...character }): TextCharacter => {
+    const number = numbers.find(({ layout }) => layout.characters.some((other) => other.x === x));
     const box = getCharacterBox(region, x, number?.layout);
-    const imageDefect = number ? number.defect : findLetterDefect(frame, box);
-    return { ...properties, box, defect: imageDefect ?? defect };
+    if (number === undefined) {
+      return { ...character, box, defect: isNearEdge(frame, box) ? "cutOff" : character.defect };
+    }
+    return { ...character, box, defect: number.defect ?? character.defect };
   });
   return {
-    text: getText(line),
+    text: getText(reading),
     box: getBoundingBox(region),
-    confidence: Math.min(1, ...line.map(({ confidence }) => confidence)),
+    confidence: Math.min(1, ...reading.map(({ confidence }) => confidence)),
     characters,
   };
 }
