@@ -3,7 +3,7 @@ import { readFileSync } from "node:fs";
 import { SIGN_CLASSES } from "@berapa/ocr/glyphs/glyph-classes";
 import { appendGlyphHead, WEIGHTS_URL } from "../models/glyph-head";
 import { createRandom } from "../tags/drawing/random";
-import { loadFontFamilies } from "./lines/font-families";
+import { loadHeldOutFamilies } from "./lines/font-families";
 import { LINE_SETS } from "./lines/line-sets";
 import { renderLine } from "./lines/render-line";
 import { loadRecognizer } from "./recognizer-session";
@@ -32,7 +32,7 @@ function summarizeOutcomes(outcomes: readonly Outcome[]): Record<string, number 
 
 const weightBytes = readFileSync(process.argv[2] ?? WEIGHTS_URL);
 const runRecognizer = await loadRecognizer((graph) => appendGlyphHead(graph, weightBytes));
-const families = loadFontFamilies("held-out");
+const families = loadHeldOutFamilies();
 const random = createRandom(SEED);
 const results = MEASURES.map((measure) => ({ ...measure, outcomes: [] as Outcome[] }));
 
@@ -46,7 +46,7 @@ for (let lineIndex = 0; lineIndex < LINE_COUNT; lineIndex++) {
   }
 }
 
-console.log(`${LINE_COUNT} lines in ${families.length} held-out font families`);
+console.log(`${LINE_COUNT} lines in held-out font families`);
 console.table(
   Object.fromEntries(results.map(({ name, outcomes }) => [name, summarizeOutcomes(outcomes)])),
 );

@@ -10,7 +10,7 @@ import {
 } from "../models/onnx-graph";
 import { createRandom } from "../tags/drawing/random";
 import { type Example, writeShard } from "./feature-store";
-import { loadFontFamilies } from "./lines/font-families";
+import { loadTrainingFamilies } from "./lines/font-families";
 import { LINE_SETS, type LineSet } from "./lines/line-sets";
 import { renderLine } from "./lines/render-line";
 import { loadRecognizer } from "./recognizer-session";
@@ -32,7 +32,7 @@ const seeds = seedArguments.map(Number);
 if (!featureDirectory || !lineSet || seeds.length === 0 || !seeds.every(Number.isInteger)) {
   throw new Error("Usage: npm run extract -- FEATURE_DIRECTORY loose|worn|distractor SEED...");
 }
-const families = loadFontFamilies("training");
+const families = loadTrainingFamilies();
 const runRecognizer = await loadRecognizer(appendFeatureOutput);
 
 async function* generateExamples(settings: LineSet, seed: number): AsyncGenerator<Example> {

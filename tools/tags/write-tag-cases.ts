@@ -1,6 +1,6 @@
 // Writes rendered tags and their cases.json, the input of `npm run evaluate`.
 import { mkdirSync, writeFileSync } from "node:fs";
-import { join } from "node:path";
+import { join, resolve } from "node:path";
 import { parseArgs } from "node:util";
 import { createTagCases, TAG_SETS } from "./create-tag-cases";
 import { renderTagJpeg } from "./render-tag";
@@ -16,15 +16,16 @@ const { positionals, values: options } = parseArgs({
     seed: { type: "string", default: "1" },
   },
 });
-const [outputDirectory] = positionals;
+const [outputPath] = positionals;
 const tagSet = TAG_SETS.find((name) => name === options.set);
 const caseCount = Number(options.count);
 const seed = Number(options.seed);
-if (!outputDirectory || !tagSet || ![caseCount, seed].every(Number.isInteger) || caseCount < 1) {
+if (!outputPath || !tagSet || ![caseCount, seed].every(Number.isInteger) || caseCount < 1) {
   console.error(USAGE);
   process.exit(2);
 }
 
+const outputDirectory = resolve(process.env.INIT_CWD ?? ".", outputPath);
 mkdirSync(outputDirectory, { recursive: true });
 const cases = createTagCases(tagSet, caseCount, seed).map((tagCase) => ({
   ...tagCase,

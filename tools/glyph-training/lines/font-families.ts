@@ -8,8 +8,6 @@ import {
 import type { Random } from "../../tags/drawing/random";
 import manifest from "../package.json";
 
-export type Split = "training" | "held-out";
-
 type CoveredFace = { name: string; characters: Set<string> };
 
 export type FontFamily = CoveredFace[];
@@ -19,12 +17,24 @@ export type GetFont = (text: string) => string;
 
 const FONT_PACKAGE_PATTERN = /^(@expo-google-fonts\/|@fontsource\/|dejavu-)/;
 
-export function loadFontFamilies(split: Split): FontFamily[] {
-  const packageNames =
-    split === "training"
-      ? Object.keys(manifest.devDependencies).filter((name) => FONT_PACKAGE_PATTERN.test(name))
-      : HELD_OUT_FONT_PACKAGES;
-  return packageNames.map((name) => registerFontPackage(name, import.meta.url).map(readCoverage));
+export function loadTrainingFamilies(): FontFamily[] {
+  const packageNames = Object.keys(manifest.devDependencies);
+  return packageNames.filter((name) => FONT_PACKAGE_PATTERN.test(name)).map(loadFamily);
+}
+
+/** Symbols that no held-out face has, such as the distractors' clutter, come from DejaVu. */
+export function loadHeldOutFamilies(): FontFamily[] {
+  const families = HELD_OUT_FONT_PACKAGES.map(loadFamily);
+  const coveredCharacters = new Set(families.flat().flatMap((face) => [...face.characters]));
+  const symbolFamily = loadFamily("dejavu-fonts-ttf").map(({ name, characters }) => ({
+    name,
+    characters: new Set([...characters].filter((character) => !coveredCharacters.has(character))),
+  }));
+  return [...families, symbolFamily];
+}
+
+function loadFamily(packageName: string): FontFamily {
+  return registerFontPackage(packageName, import.meta.url).map(readCoverage);
 }
 
 function readCoverage({ name, path }: FontFace): CoveredFace {
