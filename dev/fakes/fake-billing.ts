@@ -6,7 +6,7 @@ import {
 } from "@berapa/client/billing/billing";
 import type { Clock } from "@berapa/client/device/device-services";
 import type { Entitlement, PlanId } from "@berapa/core/entitlement/entitlement";
-import { waitForever } from "./delay";
+import { waitForever } from "./wait";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const PLAN_DURATION_MS: Record<PlanId, number> = { monthly: 30 * DAY_MS, yearly: 365 * DAY_MS };

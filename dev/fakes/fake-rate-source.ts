@@ -1,7 +1,7 @@
 import type { Clock } from "@berapa/client/device/device-services";
 import type { RateSource } from "@berapa/client/rates/rate-source";
 import type { RateSet } from "@berapa/core/rates/rate-set";
-import { delay, waitForever } from "./delay";
+import { waitForDuration, waitForever } from "./wait";
 
 /** Units per 1 EUR. Round values keep expected amounts easy to calculate. */
 export const FIXED_RATES = { EUR: 1, IDR: 20_000, THB: 40, TRY: 50, USD: 1.25, BHD: 0.4714 };
@@ -33,7 +33,7 @@ export function createFakeRateSource(clock: Clock): FakeRateSource {
       case "fixed":
         return;
       case "slow":
-        return delay(SLOW_RESPONSE_MS);
+        return waitForDuration(SLOW_RESPONSE_MS);
       case "pending":
         return waitForever();
       case "failing":

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from "@berapa/client/storage/key-value-storage";
 
-export type StorageFaults = {
+type StorageFaults = {
   /** Makes reads reject, or succeed again. */
   setReadFailure(isFailing: boolean): void;
   /** Makes writes reject as on a full disk, or succeed again. */

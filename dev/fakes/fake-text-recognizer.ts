@@ -1,5 +1,5 @@
 import type { TextRecognizer } from "@berapa/core/recognition/text-recognizer";
-import { waitForever } from "./delay";
+import { waitForever } from "./wait";
 
 /** `unavailable` rejects `loadModels` too; `failing` and `pending` affect only `recognizeLines`. */
 export type RecognizerBehavior = "succeeds" | "failing" | "pending" | "unavailable";

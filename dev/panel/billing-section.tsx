@@ -4,7 +4,7 @@ import { SwitchRow } from "@berapa/ui/primitives/switch-row";
 import type { ReactNode } from "react";
 import { createSubscription } from "../fakes/fake-billing";
 import { updateDevSettings, useDevSettings } from "../settings/dev-settings-store";
-import { SettingRow } from "./choice-row";
+import { SettingRow } from "./setting-row";
 
 export function BillingSection(): ReactNode {
   const { subscription, clockOffsetMs } = useDevSettings();

@@ -4,8 +4,9 @@ import type { ReactNode } from "react";
 import { selectSampleTag } from "../camera/select-still-image";
 import { SAMPLE_TAGS } from "../sample-tags/sample-tags";
 import { updateDevSettings, useDevSettings } from "../settings/dev-settings-store";
-import { ChoiceRow, SettingRow } from "./choice-row";
+import { ChoiceRow } from "./choice-row";
 import { PhotoControls, type PhotoPickerProps } from "./photo-controls";
+import { SettingRow } from "./setting-row";
 
 export function CameraSection({ pickPhoto }: PhotoPickerProps): ReactNode {
   const cameraSource = useDevSettings((settings) => settings.cameraSource);

@@ -4,15 +4,13 @@ import { createThemedStyles } from "@berapa/ui/theme/create-themed-styles";
 import { RADIUS, SIZE, SPACE } from "@berapa/ui/theme/tokens";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import type { DevSettings } from "../settings/dev-settings";
-import { updateDevSettings, useDevSettings } from "../settings/dev-settings-store";
 
-type Option<Value> = readonly [value: Value, label: string];
+export type ChoiceOption<Value> = readonly [value: Value, label: string];
 
 type ChoiceRowProps<Value> = {
   title: string;
   subtitle?: string;
-  options: readonly Option<Value>[];
+  options: readonly ChoiceOption<Value>[];
   /** Without it, the options are buttons instead of a radio group. */
   selectedValue?: Value;
   onSelect(value: Value): void;
@@ -56,25 +54,6 @@ export function ChoiceRow<Value>({
       </View>
     </View>
   );
-}
-
-type SettingRowProps<Key extends keyof DevSettings> = {
-  title: string;
-  settingKey: Key;
-  options: readonly Option<DevSettings[Key]>[];
-};
-
-export function SettingRow<Key extends keyof DevSettings>({
-  settingKey,
-  ...rowProps
-}: SettingRowProps<Key>): ReactNode {
-  const selectedValue = useDevSettings((settings) => settings[settingKey]);
-
-  function handleSelect(value: DevSettings[Key]): void {
-    void updateDevSettings({ [settingKey]: value });
-  }
-
-  return <ChoiceRow {...rowProps} selectedValue={selectedValue} onSelect={handleSelect} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -2,7 +2,8 @@ import { ListGroup } from "@berapa/ui/primitives/list-group";
 import { SectionHeader } from "@berapa/ui/primitives/section-header";
 import type { ReactNode } from "react";
 import { updateDevSettings, useDevSettings } from "../settings/dev-settings-store";
-import { ChoiceRow, SettingRow } from "./choice-row";
+import { ChoiceRow } from "./choice-row";
+import { SettingRow } from "./setting-row";
 
 const HOUR_MS = 60 * 60 * 1000;
 const DAY_MS = 24 * HOUR_MS;

@@ -2,8 +2,8 @@ import { ListGroup } from "@berapa/ui/primitives/list-group";
 import { ListRow } from "@berapa/ui/primitives/list-row";
 import { SectionHeader } from "@berapa/ui/primitives/section-header";
 import type { ReactNode } from "react";
-import { SettingRow } from "./choice-row";
 import { resetApp, restartWithSampleJournal } from "./data-actions";
+import { SettingRow } from "./setting-row";
 
 export function DataSection(): ReactNode {
   return (

@@ -4,8 +4,8 @@ import { SectionHeader } from "@berapa/ui/primitives/section-header";
 import { SwitchRow } from "@berapa/ui/primitives/switch-row";
 import type { ReactNode } from "react";
 import { updateDevSettings, useDevSettings } from "../settings/dev-settings-store";
-import { SettingRow } from "./choice-row";
 import { restartWithoutRates } from "./data-actions";
+import { SettingRow } from "./setting-row";
 
 export function RatesSection(): ReactNode {
   const { isOnline, usesBundledRates } = useDevSettings();

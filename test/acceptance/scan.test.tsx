@@ -2,7 +2,7 @@ import { createFixedRateSet } from "@berapa/dev/fakes/fake-rate-source";
 import { expect, it } from "@jest/globals";
 import { act, screen } from "@testing-library/react-native";
 import { renderApp } from "../support/render-app";
-import { pressButtons, scanPrice } from "../support/scan-actions";
+import { pressButtons, scanPrice } from "../support/screen-actions";
 
 it("check 1: a first scan of Rp 15.000 is converted and leaves 4 scans", async () => {
   const { user } = await renderApp({

@@ -1,8 +1,8 @@
 import { expect, it } from "@jest/globals";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { renderApp } from "../support/render-app";
-import { pressButtons } from "../support/scan-actions";
-import { THREE_ENTRIES } from "../support/spending-actions";
+import { pressButtons } from "../support/screen-actions";
+import { THREE_ENTRIES } from "../support/seed-values";
 
 it("check 8: swipe-deleting one of 3 entries lowers the count and totals, also in the Journal", async () => {
   const { user } = await renderApp({ url: "/total", entries: THREE_ENTRIES });

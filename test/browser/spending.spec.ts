@@ -1,7 +1,8 @@
 import { expect, type Page, test } from "@playwright/test";
+import { FOUR_ENTRIES } from "./support/launch-options";
 import { openApp } from "./support/open-app";
+import { swipeLeft } from "./support/page-actions";
 import { waitUntilIdle } from "./support/scenario";
-import { BASKET_ENTRIES, swipeLeft } from "./support/spending-steps";
 
 const SCROLL_STEP = 700;
 
@@ -22,7 +23,7 @@ async function scrollToText(page: Page, text: string) {
 }
 
 test("a swipe reveals Delete, which removes the entry from the total", async ({ page }) => {
-  await openApp(page, { url: "/total", entries: BASKET_ENTRIES });
+  await openApp(page, { url: "/total", entries: FOUR_ENTRIES });
 
   await swipeLeft(page.getByRole("button", { name: "Sarong" }));
   await page.getByRole("button", { name: "Delete" }).click();
@@ -32,7 +33,7 @@ test("a swipe reveals Delete, which removes the entry from the total", async ({ 
 });
 
 test("a swipe closes the row that was open", async ({ page }) => {
-  await openApp(page, { url: "/total", entries: BASKET_ENTRIES });
+  await openApp(page, { url: "/total", entries: FOUR_ENTRIES });
 
   await swipeLeft(page.getByRole("button", { name: "Sarong" }));
   await swipeLeft(page.getByRole("button", { name: "Kopi Bali" }));

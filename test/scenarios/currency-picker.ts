@@ -1,4 +1,4 @@
-import { TRAVELLER_OPTIONS as options } from "../browser/support/scan-steps";
+import { SCAN_OPTIONS as options } from "../browser/support/launch-options";
 import type { Scenario, ScenarioContext } from "../browser/support/scenario";
 
 async function openPicker({ page, t }: ScenarioContext): Promise<void> {

@@ -1,13 +1,12 @@
 import { getSeedSessionId } from "@berapa/dev/seed/seed-records";
-import { TRAVELLER_SETTINGS } from "../browser/support/scan-steps";
-import type { Scenario, ScenarioContext } from "../browser/support/scenario";
-import { pressAndWait } from "../browser/support/settings-steps";
 import {
-  BASKET_ENTRIES,
+  EUR_HOME_SETTINGS,
+  FOUR_ENTRIES,
   LARGEST_AMOUNT_OPTIONS,
-  suspendStorageReads,
   TRIP_OPTIONS,
-} from "../browser/support/spending-steps";
+} from "../browser/support/launch-options";
+import { pressButtonAndWait, suspendStorageReads } from "../browser/support/page-actions";
+import type { Scenario, ScenarioContext } from "../browser/support/scenario";
 
 const url = "/journal";
 const options = { url, ...TRIP_OPTIONS };
@@ -15,8 +14,8 @@ const options = { url, ...TRIP_OPTIONS };
 function createSessionOptions(daysAgo: number): Scenario["options"] {
   return {
     url: `/session/${getSeedSessionId(1)}`,
-    settings: TRAVELLER_SETTINGS,
-    entries: BASKET_ENTRIES.map((entry) => ({ ...entry, daysAgo, sessionName: "Ubud market" })),
+    settings: EUR_HOME_SETTINGS,
+    entries: FOUR_ENTRIES.map((entry) => ({ ...entry, daysAgo, sessionName: "Ubud market" })),
   };
 }
 
@@ -37,11 +36,11 @@ export const scenarios: Scenario[] = [
     options: {
       ...options,
       entries: [
-        ...BASKET_ENTRIES.map((entry) => ({ ...entry, daysAgo: 10 })),
+        ...FOUR_ENTRIES.map((entry) => ({ ...entry, daysAgo: 10 })),
         { sourceAmount: "90000", daysAgo: 7 },
         { sourceAmount: "60000", sourceCurrency: "VND", category: "food", daysAgo: 1 },
         { sourceAmount: "444", sourceCurrency: "THB", category: "transport", daysAgo: 1 },
-        ...BASKET_ENTRIES.slice(1),
+        ...FOUR_ENTRIES.slice(1),
       ],
     },
   },
@@ -64,13 +63,13 @@ export const scenarios: Scenario[] = [
     options: createSessionOptions(2),
     async runSteps({ page, t }) {
       await page.getByRole("button", { name: t("common.moreActions") }).click();
-      await pressAndWait(page, t("journal.session.delete"), t("journal.session.deleteTitle"));
+      await pressButtonAndWait(page, t("journal.session.delete"), t("journal.session.deleteTitle"));
     },
   },
   {
     state: "entry-editor",
-    options: { ...options, entries: BASKET_ENTRIES },
-    runSteps: ({ page, t }) => pressAndWait(page, "Kopi Bali", t("entry.editorTitle")),
+    options: { ...options, entries: FOUR_ENTRIES },
+    runSteps: ({ page, t }) => pressButtonAndWait(page, "Kopi Bali", t("entry.editorTitle")),
   },
   { state: "search", options, runSteps: (context) => searchJournal(context, "kopi") },
   { state: "no-match", options, runSteps: (context) => searchJournal(context, "umbrella") },

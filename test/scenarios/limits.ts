@@ -1,11 +1,11 @@
-import { TRAVELLER_SETTINGS } from "../browser/support/scan-steps";
+import { EUR_HOME_SETTINGS, LARGEST_LIMITS } from "../browser/support/launch-options";
+import { pressButtonAndWait } from "../browser/support/page-actions";
 import type { Scenario } from "../browser/support/scenario";
-import { LARGEST_LIMITS, pressAndWait } from "../browser/support/settings-steps";
 
 const url = "/limits";
 const entries = [{ sourceAmount: "3400000", daysAgo: 2 }, { sourceAmount: "840000" }];
-const options = { url, settings: TRAVELLER_SETTINGS, entries };
-const threeLimits = { ...TRAVELLER_SETTINGS, weeklyLimit: "200", monthlyLimit: "1200" };
+const options = { url, settings: EUR_HOME_SETTINGS, entries };
+const threeLimits = { ...EUR_HOME_SETTINGS, weeklyLimit: "200", monthlyLimit: "1200" };
 
 export const scenarios: Scenario[] = [
   { state: "none-set", options: { url } },
@@ -16,7 +16,8 @@ export const scenarios: Scenario[] = [
   {
     state: "editing",
     options,
-    runSteps: ({ page, t }) => pressAndWait(page, t("limits.day.change"), t("limits.day.span")),
+    runSteps: ({ page, t }) =>
+      pressButtonAndWait(page, t("limits.day.change"), t("limits.day.span")),
   },
   {
     state: "largest-amount",

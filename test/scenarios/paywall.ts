@@ -1,5 +1,5 @@
+import { pressButtonAndWait } from "../browser/support/page-actions";
 import type { Scenario, ScenarioContext } from "../browser/support/scenario";
-import { pressAndWait } from "../browser/support/settings-steps";
 
 const options = { url: "/paywall?reason=quota", usedScanCount: 5 };
 
@@ -13,7 +13,7 @@ function createPurchaseScenario(billingBehavior: "cancelled" | "failed" | "timeo
     options: { ...options, devSettings: { billingBehavior } },
     runSteps(context) {
       const expectedText = context.t(`paywall.notices.${billingBehavior}.title`);
-      return pressAndWait(context.page, getSubscribeLabel(context), expectedText);
+      return pressButtonAndWait(context.page, getSubscribeLabel(context), expectedText);
     },
   };
 }
@@ -43,6 +43,10 @@ export const scenarios: Scenario[] = [
     state: "success",
     options,
     runSteps: (context) =>
-      pressAndWait(context.page, getSubscribeLabel(context), context.t("paywall.success.title")),
+      pressButtonAndWait(
+        context.page,
+        getSubscribeLabel(context),
+        context.t("paywall.success.title"),
+      ),
   },
 ];

@@ -1,10 +1,10 @@
-import { createFixedRateSet } from "@berapa/dev/fakes/fake-rate-source";
 import {
-  openResult,
-  TRAVELLER_OPTIONS as options,
-  TRAVELLER_SETTINGS as settings,
-} from "../browser/support/scan-steps";
+  SCAN_OPTIONS as options,
+  EUR_HOME_SETTINGS as settings,
+} from "../browser/support/launch-options";
+import { openResult } from "../browser/support/page-actions";
 import type { Scenario, ScenarioContext } from "../browser/support/scenario";
+import { STALE_RATE_SET } from "../support/seed-values";
 
 const liraOptions = { ...options, lines: ["1.299,90 TL"], devSettings: { sampleTagId: "lira" } };
 const offlineOptions = { ...options, devSettings: { isOnline: false } };
@@ -27,7 +27,7 @@ export const scenarios: Scenario[] = [
   { state: "converted", options, runSteps: selectTwoGroceries },
   {
     state: "stale-rate",
-    options: { ...offlineOptions, rateSet: createFixedRateSet("2027-01-04T08:00:00.000Z") },
+    options: { ...offlineOptions, rateSet: STALE_RATE_SET },
     runSteps: openResult,
   },
   { state: "no-rates", options: { ...offlineOptions, rateSet: null }, runSteps: openResult },

@@ -1,9 +1,8 @@
 import {
-  openResult,
-  TRAVELLER_OPTIONS as options,
-  pressShutter,
-  TRAVELLER_SETTINGS as settings,
-} from "../browser/support/scan-steps";
+  SCAN_OPTIONS as options,
+  EUR_HOME_SETTINGS as settings,
+} from "../browser/support/launch-options";
+import { openResult, pressShutter } from "../browser/support/page-actions";
 import type { Scenario, ScenarioContext } from "../browser/support/scenario";
 
 async function waitForCamera({ page, t }: ScenarioContext): Promise<void> {

@@ -1,7 +1,7 @@
 import { QUARANTINE_KEY_PREFIX } from "@berapa/client/storage/storage-keys";
 import { createTripEntries } from "@berapa/dev/seed/trip-entries";
+import { pressButtonAndWait } from "../browser/support/page-actions";
 import type { Scenario, ScenarioContext } from "../browser/support/scenario";
-import { pressAndWait } from "../browser/support/settings-steps";
 import { createBackupText } from "../support/create-backup-text";
 
 const options = { url: "/backup" };
@@ -29,7 +29,7 @@ export const scenarios: Scenario[] = [
     state: "exported",
     options: { ...options, entries, isPro: true },
     runSteps: ({ page, t }) =>
-      pressAndWait(page, t("backup.create.title"), t("backup.exported.message")),
+      pressButtonAndWait(page, t("backup.create.title"), t("backup.exported.message")),
   },
   {
     state: "restore-preview",
@@ -42,7 +42,7 @@ export const scenarios: Scenario[] = [
     async runSteps(context) {
       const { page, t } = context;
       await openPreview(context);
-      await pressAndWait(page, t("backup.preview.confirm"), t("backup.restored.message"));
+      await pressButtonAndWait(page, t("backup.preview.confirm"), t("backup.restored.message"));
     },
   },
   {

@@ -1,5 +1,6 @@
+import { pressButtonAndWait, typeDigits } from "../browser/support/page-actions";
 import type { Scenario, ScenarioContext } from "../browser/support/scenario";
-import { pressAndWait, STALE_RATE_SET, typeDigits } from "../browser/support/settings-steps";
+import { STALE_RATE_SET } from "../support/seed-values";
 
 const options = { url: "/rates" };
 const staleOptions = { ...options, rateSet: STALE_RATE_SET, devSettings: { isOnline: false } };
@@ -28,25 +29,25 @@ export const scenarios: Scenario[] = [
     state: "bundled-only",
     options: { ...options, rateSet: null, devSettings: { usesBundledRates: true } },
     runSteps: ({ page, t }) =>
-      pressAndWait(page, t("rates.refresh"), t("rates.outcomes.bundledOnly.title")),
+      pressButtonAndWait(page, t("rates.refresh"), t("rates.outcomes.bundledOnly.title")),
   },
   {
     state: "updated",
     options,
     runSteps: ({ page, t }) =>
-      pressAndWait(page, t("rates.refresh"), t("rates.outcomes.updated.title")),
+      pressButtonAndWait(page, t("rates.refresh"), t("rates.outcomes.updated.title")),
   },
   {
     state: "offline",
     options: staleOptions,
     runSteps: ({ page, t }) =>
-      pressAndWait(page, t("rates.refresh"), t("rates.outcomes.offline.title")),
+      pressButtonAndWait(page, t("rates.refresh"), t("rates.outcomes.offline.title")),
   },
   {
     state: "failed",
     options: { ...options, devSettings: { rateSourceBehavior: "failing" } },
     runSteps: ({ page, t }) =>
-      pressAndWait(page, t("rates.refresh"), t("rates.outcomes.failed.title")),
+      pressButtonAndWait(page, t("rates.refresh"), t("rates.outcomes.failed.title")),
   },
   { state: "custom", options: customOptions },
   { state: "custom-new", options, runSteps: (context) => typeCustomRate(context, "") },
@@ -58,11 +59,11 @@ export const scenarios: Scenario[] = [
   {
     state: "custom-editing",
     options: customOptions,
-    runSteps: ({ page, t }) => pressAndWait(page, "1 USD =", t("rates.custom.paid")),
+    runSteps: ({ page, t }) => pressButtonAndWait(page, "1 USD =", t("rates.custom.paid")),
   },
   {
     state: "card-fee",
     options: customOptions,
-    runSteps: ({ page, t }) => pressAndWait(page, t("rates.cardFee.title"), t("common.save")),
+    runSteps: ({ page, t }) => pressButtonAndWait(page, t("rates.cardFee.title"), t("common.save")),
   },
 ];

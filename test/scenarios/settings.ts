@@ -1,13 +1,14 @@
 import { createSubscription } from "@berapa/dev/fakes/fake-billing";
-import { TRAVELLER_SETTINGS } from "../browser/support/scan-steps";
+import { EUR_HOME_SETTINGS, LARGEST_LIMITS } from "../browser/support/launch-options";
+import { pressButtonAndWait } from "../browser/support/page-actions";
 import type { Scenario, ScenarioContext } from "../browser/support/scenario";
-import { LARGEST_LIMITS, pressAndWait, STALE_RATE_SET } from "../browser/support/settings-steps";
 import { TEST_TIME } from "../support/create-test-services";
+import { STALE_RATE_SET } from "../support/seed-values";
 
-const options = { url: "/settings", settings: TRAVELLER_SETTINGS };
+const options = { url: "/settings", settings: EUR_HOME_SETTINGS };
 const proOptions = {
   ...options,
-  settings: { ...TRAVELLER_SETTINGS, weeklyLimit: "300" },
+  settings: { ...EUR_HOME_SETTINGS, weeklyLimit: "300" },
   isPro: true,
 };
 const subscription = createSubscription("yearly", new Date(TEST_TIME));
@@ -53,20 +54,20 @@ export const scenarios: Scenario[] = [
     options,
     async runSteps({ page, app, t }) {
       await app.updateDevSettings({ subscription });
-      await pressAndWait(page, t("paywall.restore"), t("paywall.notices.restored.title"));
+      await pressButtonAndWait(page, t("paywall.restore"), t("paywall.notices.restored.title"));
     },
   },
   {
     state: "restore-nothing-found",
     options,
     runSteps: ({ page, t }) =>
-      pressAndWait(page, t("paywall.restore"), t("paywall.notices.nothingToRestore.title")),
+      pressButtonAndWait(page, t("paywall.restore"), t("paywall.notices.nothingToRestore.title")),
   },
   {
     state: "restore-failed",
     options: { ...options, devSettings: { billingBehavior: "failed" } },
     runSteps: ({ page, t }) =>
-      pressAndWait(page, t("paywall.restore"), t("paywall.notices.failed.title")),
+      pressButtonAndWait(page, t("paywall.restore"), t("paywall.notices.failed.title")),
   },
   { state: "language", options: { url: "/language" } },
   { state: "terms", options: { url: "/terms" } },
@@ -75,6 +76,6 @@ export const scenarios: Scenario[] = [
   {
     state: "license",
     options: { url: "/notices" },
-    runSteps: ({ page }) => pressAndWait(page, "IBM Plex", "SIL Open Font License"),
+    runSteps: ({ page }) => pressButtonAndWait(page, "IBM Plex", "SIL Open Font License"),
   },
 ];

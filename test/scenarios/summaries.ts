@@ -1,17 +1,17 @@
-import { TRAVELLER_SETTINGS } from "../browser/support/scan-steps";
-import type { Scenario } from "../browser/support/scenario";
 import {
+  EUR_HOME_SETTINGS,
   LARGEST_AMOUNT_OPTIONS,
   TRIP_OPTIONS,
   UNCONVERTED_OPTIONS,
-} from "../browser/support/spending-steps";
+} from "../browser/support/launch-options";
+import type { Scenario } from "../browser/support/scenario";
 
 const url = "/summaries";
 const options = {
   url,
   ...TRIP_OPTIONS,
   isPro: true,
-  settings: { ...TRAVELLER_SETTINGS, weeklyLimit: "210", monthlyLimit: "1240" },
+  settings: { ...EUR_HOME_SETTINGS, weeklyLimit: "210", monthlyLimit: "1240" },
 };
 
 export const scenarios: Scenario[] = [

@@ -1,20 +1,19 @@
-import { TRAVELLER_SETTINGS } from "../browser/support/scan-steps";
-import type { Scenario, ScenarioContext } from "../browser/support/scenario";
-import { pressAndWait, typeDigits } from "../browser/support/settings-steps";
 import {
-  BASKET_ENTRIES,
+  EUR_HOME_SETTINGS,
+  FOUR_ENTRIES,
   LARGEST_AMOUNT_OPTIONS,
-  swipeLeft,
   UNCONVERTED_OPTIONS,
-} from "../browser/support/spending-steps";
+} from "../browser/support/launch-options";
+import { pressButtonAndWait, swipeLeft, typeDigits } from "../browser/support/page-actions";
+import type { Scenario, ScenarioContext } from "../browser/support/scenario";
 
 const url = "/total";
-const options = { url, settings: TRAVELLER_SETTINGS, entries: BASKET_ENTRIES };
+const options = { url, settings: EUR_HOME_SETTINGS, entries: FOUR_ENTRIES };
 const earlierEntries = [
   { sourceAmount: "3880000", daysAgo: 2, sessionName: "Ubud" },
   { sourceAmount: "368000", sessionName: "Ubud" },
 ];
-const exceededOptions = { ...options, entries: [...earlierEntries, ...BASKET_ENTRIES] };
+const exceededOptions = { ...options, entries: [...earlierEntries, ...FOUR_ENTRIES] };
 
 async function selectMenuAction({ page, t }: ScenarioContext, title: string): Promise<void> {
   await page.getByRole("button", { name: t("common.moreActions") }).click();
@@ -27,7 +26,7 @@ export const scenarios: Scenario[] = [
   { state: "entries", options },
   {
     state: "warning",
-    options: { ...options, settings: { ...TRAVELLER_SETTINGS, dailyLimit: "40" } },
+    options: { ...options, settings: { ...EUR_HOME_SETTINGS, dailyLimit: "40" } },
   },
   {
     state: "exceeded",
@@ -39,7 +38,7 @@ export const scenarios: Scenario[] = [
     options: {
       ...exceededOptions,
       isPro: true,
-      settings: { ...TRAVELLER_SETTINGS, weeklyLimit: "300", monthlyLimit: "1200" },
+      settings: { ...EUR_HOME_SETTINGS, weeklyLimit: "300", monthlyLimit: "1200" },
     },
   },
   { state: "unconverted-entries", options: { url, ...UNCONVERTED_OPTIONS } },
@@ -47,25 +46,27 @@ export const scenarios: Scenario[] = [
   {
     state: "menu",
     options,
-    runSteps: ({ page, t }) => pressAndWait(page, t("common.moreActions"), t("total.split.title")),
+    runSteps: ({ page, t }) =>
+      pressButtonAndWait(page, t("common.moreActions"), t("total.split.title")),
   },
   {
     state: "new-session",
     options,
     runSteps: ({ page, t }) =>
-      pressAndWait(page, t("total.newSession.title"), t("total.newSession.nameLabel")),
+      pressButtonAndWait(page, t("total.newSession.title"), t("total.newSession.nameLabel")),
   },
   {
     state: "clear-confirmation",
     options,
-    runSteps: ({ page, t }) => pressAndWait(page, t("common.clear"), t("total.clear.message")),
+    runSteps: ({ page, t }) =>
+      pressButtonAndWait(page, t("common.clear"), t("total.clear.message")),
   },
   {
     state: "undo",
     options,
     async runSteps({ page, t }) {
       await swipeLeft(page.getByRole("button", { name: "Babi guling" }));
-      await pressAndWait(page, t("common.delete"), t("entry.deleted"));
+      await pressButtonAndWait(page, t("common.delete"), t("entry.deleted"));
     },
   },
   {

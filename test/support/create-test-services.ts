@@ -16,7 +16,7 @@ import {
   createFixedRateSet,
   type FakeRateSource,
 } from "@berapa/dev/fakes/fake-rate-source";
-import { createFakeStorage } from "@berapa/dev/fakes/fake-storage";
+import { createFakeStorage, type FakeStorage } from "@berapa/dev/fakes/fake-storage";
 import { createFakeFiles, type FakeFiles } from "./fake-files";
 import { createPropsRecorder } from "./props-recorder";
 import {
@@ -27,7 +27,7 @@ import { createTestCamera, type TestCamera } from "./test-camera";
 
 /** A Saturday. */
 export const TEST_TIME = "2027-01-09T12:00:00.000Z";
-export const TEST_TIME_ZONE = "UTC";
+const TEST_TIME_ZONE = "UTC";
 
 const US_ENGLISH_LOCALE: DeviceLocale = {
   languageCodes: ["en"],
@@ -45,7 +45,7 @@ export type TestServices = AppServices & {
   textRecognizer: ScriptedTextRecognizer;
   rateSource: FakeRateSource;
   billing: FakeBilling;
-  storage: ReturnType<typeof createFakeStorage>;
+  storage: FakeStorage;
   connectivity: FakeConnectivity;
   lifecycle: FakeLifecycle;
   clock: FakeClock;

@@ -3,7 +3,7 @@ import { type AppStores, AppStoresContext } from "@berapa/client/app/app-stores"
 import { createElement } from "react";
 import { create } from "react-test-renderer";
 
-export type MountedHook<Result> = {
+type MountedHook<Result> = {
   waitUntil(isReady: (result: Result) => boolean): Promise<Result>;
 };
 

@@ -7,7 +7,7 @@ import { applyLaunchState, type LaunchState } from "./launch-state";
 
 const ROUTES_DIRECTORY = "apps/mobile/app";
 
-export type RenderAppOptions = LaunchState & {
+type RenderAppOptions = LaunchState & {
   /** Runs after the state is stored and before the app mounts. */
   beforeLaunch?(services: TestServices): void | Promise<void>;
 };

@@ -8,7 +8,7 @@ const FONT_MODULE_PATTERN = /\.(ttf|otf)$/;
 const PACKAGE_ROOT_PATTERN =
   /\/(phosphor-react-native\/(src|lib\/module|lib\/commonjs)|@expo-google-fonts\/[\w-]+)\/index\.\w+$/;
 
-export type BundleInspection = {
+type BundleInspection = {
   forbiddenModules: string[];
   fontNames: string[];
   iconCount: number;

@@ -1,11 +1,11 @@
 import { writeFile } from "node:fs/promises";
+import { LIGHT_COLORS } from "@berapa/ui/theme/colors";
 import { type Canvas, createCanvas, type SKRSContext2D } from "@napi-rs/canvas";
 
 const OUTPUT_DIRECTORY = new URL("../../apps/mobile/assets/icons/", import.meta.url);
 const ICON_SIZE = 1024;
 
-const BACKGROUND_COLOR = "#38503b";
-const BRAND_COLORS = { frame: "#f9f5ed", tag: "#fbe265" };
+const BRAND_COLORS = { frame: LIGHT_COLORS.brandFrame, tag: LIGHT_COLORS.brandTag };
 const MONOCHROME_COLORS = { frame: "#ffffff", tag: "#ffffff" };
 
 /** Keeps the logo inside the circle of 66/108 of the width that no Android launcher masks. */
@@ -17,30 +17,30 @@ type LogoColors = typeof BRAND_COLORS;
 // The drawing functions use icon pixels, with the origin at the centre.
 
 function drawFrameCorners(context: SKRSContext2D, color: string): void {
-  const [halfSize, armLength, cornerRadius] = [330, 150, 84];
+  const [halfSize, lineLength, cornerRadius] = [330, 150, 84];
   context.strokeStyle = color;
   context.lineWidth = 50;
   context.lineCap = "round";
   for (let cornerIndex = 0; cornerIndex < 4; cornerIndex += 1) {
     context.beginPath();
-    context.moveTo(halfSize - armLength, halfSize);
-    context.arcTo(halfSize, halfSize, halfSize, halfSize - armLength, cornerRadius);
-    context.lineTo(halfSize, halfSize - armLength);
+    context.moveTo(halfSize - lineLength, halfSize);
+    context.arcTo(halfSize, halfSize, halfSize, halfSize - lineLength, cornerRadius);
+    context.lineTo(halfSize, halfSize - lineLength);
     context.stroke();
     context.rotate(Math.PI / 2);
   }
 }
 
 function drawTag(context: SKRSContext2D, color: string): void {
-  const [left, shoulder, tip, halfHeight, cornerRadius] = [-232, 126, 274, 148, 42];
+  const [left, bodyRight, tip, halfHeight, cornerRadius] = [-232, 126, 274, 148, 42];
   context.rotate(-Math.PI / 4);
   context.fillStyle = color;
   context.beginPath();
   context.moveTo(left, 0);
-  context.arcTo(left, -halfHeight, shoulder, -halfHeight, cornerRadius);
-  context.arcTo(shoulder, -halfHeight, tip, 0, cornerRadius);
-  context.arcTo(tip, 0, shoulder, halfHeight, cornerRadius);
-  context.arcTo(shoulder, halfHeight, left, halfHeight, cornerRadius);
+  context.arcTo(left, -halfHeight, bodyRight, -halfHeight, cornerRadius);
+  context.arcTo(bodyRight, -halfHeight, tip, 0, cornerRadius);
+  context.arcTo(tip, 0, bodyRight, halfHeight, cornerRadius);
+  context.arcTo(bodyRight, halfHeight, left, halfHeight, cornerRadius);
   context.arcTo(left, halfHeight, left, 0, cornerRadius);
   context.fill();
 
@@ -70,7 +70,7 @@ function renderLogo(colors: LogoColors, scale: number): Canvas {
 function renderIcon(cornerRadius: number): Canvas {
   const canvas = createCanvas(ICON_SIZE, ICON_SIZE);
   const context = canvas.getContext("2d");
-  context.fillStyle = BACKGROUND_COLOR;
+  context.fillStyle = LIGHT_COLORS.brandBackground;
   context.roundRect(0, 0, ICON_SIZE, ICON_SIZE, cornerRadius);
   context.fill();
   context.drawImage(renderLogo(BRAND_COLORS, 1), 0, 0);

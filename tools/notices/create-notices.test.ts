@@ -14,8 +14,15 @@ it("stores texts that differ only in line wrapping once", () => {
   expect(createNotices([], packages).licenseTexts).toEqual(["Title\n\nOne two"]);
 });
 
-it("lists a package that is installed twice once, in name order", () => {
-  const packages = [createWork("zod", "Z"), createWork("axios", "A"), createWork("zod", "Z")];
+it("lists a package that is installed twice once", () => {
+  const packages = [createWork("zod", "Z"), createWork("zod", "Z")];
+  expect(createNotices([], packages).packages).toEqual([
+    { name: "zod", license: "MIT", textIndex: 0 },
+  ]);
+});
+
+it("sorts packages by name", () => {
+  const packages = [createWork("zod", "Z"), createWork("axios", "A")];
 
   expect(createNotices([], packages).packages).toEqual([
     { name: "axios", license: "MIT", textIndex: 0 },

@@ -2,6 +2,7 @@ import type { Category } from "@berapa/core/entries/category";
 import { createEntry } from "@berapa/core/entries/create-entry";
 import type { Entry } from "@berapa/core/entries/entry";
 import { sumEntries } from "@berapa/core/entries/entry-totals";
+import { SAMPLE_RATE_SET } from "./sample-rate-set";
 
 export const SAMPLE_TODAY = "2027-01-09";
 
@@ -9,13 +10,8 @@ const CONVERSION_CONTEXT = {
   homeCurrency: "EUR",
   customRates: {},
   cardFeePercent: null,
-  rateSet: {
-    base: "EUR",
-    date: SAMPLE_TODAY,
-    fetchedAt: "2027-01-09T08:00:00.000Z",
-    rates: { EUR: 1, IDR: 20000, USD: 1.25 },
-  },
-} as const;
+  rateSet: SAMPLE_RATE_SET,
+};
 
 function createSampleEntry(
   localDate: string,

@@ -23,7 +23,7 @@ export type Scenario = {
   runSteps?(context: ScenarioContext): Promise<unknown>;
 };
 
-export type NamedScenario = Scenario & { name: string };
+type NamedScenario = Scenario & { name: string };
 
 type DisplayOptions = Pick<OpenAppOptions, "theme" | "textScale"> & { language?: LanguageCode };
 

@@ -11,7 +11,7 @@ type LaunchState =
   | { status: "newerFormat"; stores: null }
   | { status: "ready"; stores: AppStores };
 
-export type AppLaunch = LaunchState & { storageFailure: StorageFailure | null };
+type AppLaunch = LaunchState & { storageFailure: StorageFailure | null };
 
 /** Loads the stores, and runs the background tasks while mounted. */
 export function useAppLaunch(): AppLaunch {

@@ -129,7 +129,7 @@ describe("restoring on the phone that made the backup", () => {
     expect(plan).toMatchObject({ entries: [entry], sessions: [], existingEntryCount: 1 });
   });
 
-  it("brings back a corrupt session over the entries that the phone still has", async () => {
+  it("restores a corrupt session whose entries are still stored", async () => {
     sourceStores.services.storage.values.set("berapa/sessions/0", "[{");
     const stores = await restartStores(sourceStores);
     await restoreFromText(stores, backupText);

@@ -60,7 +60,7 @@ describe("updateEntry", () => {
     expect((await restartStores(stores)).journal.getState().months).toEqual(["2026-11"]);
   });
 
-  it("does not bring back a deleted entry", async () => {
+  it("does not recreate a deleted entry", async () => {
     const entry = await addEntry(stores, createTestDraft());
     await deleteEntry(stores, entry);
     await updateEntry(stores, entry, { quantity: 2 });

@@ -76,7 +76,7 @@ export function updateEntry(
   });
 }
 
-/** Pass the result to `undoDeletion` to bring the entry back. */
+/** Pass the result to `undoDeletion` to restore the entry. */
 export function deleteEntry(stores: AppStores, entry: Entry): Promise<JournalRecords | null> {
   return runSaveTask(stores.database, async () => {
     const storedEntry = await readStoredEntry(stores, entry);

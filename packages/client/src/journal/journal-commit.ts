@@ -11,7 +11,7 @@ import { type JournalMonth, type JournalState, sortMonthsNewestFirst } from "./j
 // The functions of this module must be called inside `database.runExclusive`.
 
 /** The next value of each part that changes. Each part must have been read before. */
-export type JournalChange = {
+type JournalChange = {
   journalMonths?: JournalMonth[];
   openSession?: Session;
   closedSessionPages?: Pages<Session>;

@@ -45,7 +45,7 @@ export function renameSession(
   });
 }
 
-/** Deletes the open session's entries. Pass the result to `undoDeletion` to bring them back. */
+/** Deletes the open session's entries. Pass the result to `undoDeletion` to restore them. */
 export function clearOpenSession(stores: AppStores): Promise<JournalRecords | null> {
   return runSaveTask(stores.database, async () => {
     const entries = await removeSessionEntries(stores, stores.journal.getState().openSession);
@@ -53,7 +53,7 @@ export function clearOpenSession(stores: AppStores): Promise<JournalRecords | nu
   });
 }
 
-/** Deletes the session and its entries. Pass the result to `undoDeletion` to bring them back. */
+/** Deletes the session and its entries. Pass the result to `undoDeletion` to restore them. */
 export function deleteClosedSession(
   stores: AppStores,
   sessionId: string,

@@ -15,10 +15,10 @@ const SESSION_BATCH_SIZE = 30;
 
 type LoadedSessions = { sessions: JournalSession[]; isLoading: boolean };
 
-export type ClosedSessions = LoadedSessions & { loadMore(): void };
+type ClosedSessions = LoadedSessions & { loadMore(): void };
 
 /** `session` is null for an unknown ID, and for a session with no entries. */
-export type ClosedSession = { session: JournalSession | null; isLoading: boolean };
+type ClosedSession = { session: JournalSession | null; isLoading: boolean };
 
 /** Newest first; null while they are being read. */
 function useClosedSessionRecords(): Session[] | null {

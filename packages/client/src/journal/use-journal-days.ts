@@ -8,7 +8,7 @@ import { useMappedMonths, useMonths } from "./use-months";
 /** More rows than a screen shows. */
 export const ENTRY_BATCH_SIZE = 50;
 
-export type JournalDays = { days: JournalDay[]; isLoading: boolean; loadMore(): void };
+type JournalDays = { days: JournalDay[]; isLoading: boolean; loadMore(): void };
 
 /** The newest months that hold `minEntryCount` entries, ending early at one that is not loaded. */
 function selectNewestMonths(

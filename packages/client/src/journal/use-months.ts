@@ -6,7 +6,7 @@ import { visitInTimeSlices } from "../time/time-slicing";
 import { loadMonth } from "./journal-months";
 import type { JournalMonth, JournalState } from "./journal-state";
 
-export type LoadedMonths = { journalMonths: JournalMonth[]; isLoading: boolean };
+type LoadedMonths = { journalMonths: JournalMonth[]; isLoading: boolean };
 
 /** Reads the months that `selectMonths` names, in order, and returns those read so far. */
 export function useMonths(selectMonths: (state: JournalState) => string[]): LoadedMonths {

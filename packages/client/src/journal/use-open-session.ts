@@ -8,7 +8,7 @@ import { type JournalMonth, listMonthsInRange } from "./journal-state";
 import { ENTRY_BATCH_SIZE } from "./use-journal-days";
 import { useMappedMonths, useMonths } from "./use-months";
 
-export type OpenSession = {
+type OpenSession = {
   /** The newest entries; `loadMore` extends the list. */
   entries: Entry[];
   /** Null while a month of the session is being read, because a partial sum would be wrong. */

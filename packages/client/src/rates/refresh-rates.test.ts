@@ -16,7 +16,7 @@ async function loadHomeAmounts(stores) {
 }
 
 describe("refreshRates", () => {
-  it("fills the entries that were saved without rates", async () => {
+  it("converts the entries that were saved without rates", async () => {
     const stores = await createTestStores({ rateSet: null, entries });
     await refreshRates(stores);
     expect(await loadHomeAmounts(stores)).toEqual(["2.00", "1.00"]);

@@ -1,4 +1,5 @@
 import { getRemainingScanCount } from "@berapa/core/quota/scan-quota";
+import { waitForDuration } from "@berapa/dev/fakes/wait";
 import { createTestStores } from "@berapa/test/support/test-stores";
 import { afterEach, beforeEach, expect, it, vi } from "vitest";
 import { createPriceScanner } from "./price-scanner";
@@ -23,7 +24,7 @@ async function createTestScanner(seedState) {
 function delayNextRecognition(textRecognizer, delayMs) {
   const { recognizeLines } = textRecognizer;
   vi.spyOn(textRecognizer, "recognizeLines").mockImplementationOnce(async (frame) => {
-    await new Promise((resolve) => setTimeout(resolve, delayMs));
+    await waitForDuration(delayMs);
     return recognizeLines(frame);
   });
 }
@@ -65,7 +66,7 @@ it.each([
 it.each([
   ["Rp 15.000", ["shutter"]],
   ["Promo", ["shutter", "scanRejected"]],
-])("answers %j with the haptic events %j", async (text, expected) => {
+])("after reading %j plays the haptic events %j", async (text, expected) => {
   const { scanPrice, textRecognizer, haptics } = await createTestScanner();
   textRecognizer.setLines(text);
 

@@ -11,7 +11,7 @@ import type { CaptureGeometry } from "./camera";
 const SCAN_TIMEOUT_MS = 5000;
 
 /** "ignored" means that another scan was in flight, or that this one was cancelled. */
-export type ScanOutcome = PriceReading | { status: "quotaUsed" } | { status: "ignored" };
+type ScanOutcome = PriceReading | { status: "quotaUsed" } | { status: "ignored" };
 
 export type PriceScanner = {
   /** Null while no scan is in flight. */

@@ -6,7 +6,7 @@ const ZOOM_STEP = 0.5;
 /** A pinch that spreads the fingers by this factor covers the whole zoom range. */
 const FULL_RANGE_PINCH_SCALE = 4;
 
-export type CameraControls = {
+type CameraControls = {
   isTorchOn: boolean;
   zoom: number;
   isMaxZoom: boolean;

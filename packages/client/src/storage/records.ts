@@ -1,5 +1,4 @@
 import type { ZodType } from "zod";
-import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Database } from "./database";
 import { parseJson } from "./parse-json";
 import type { StorageChange } from "./write-buffer";
@@ -26,18 +25,4 @@ export async function readRecord<Value>(
   database.quarantineValue(key, text);
   database.writeInBackground([createRecordChange(key, null)]);
   return null;
-}
-
-export type CacheStore<Value> = StoreApi<{ value: Value | null }>;
-
-/** A store whose changes take effect at once and are persisted in the background. */
-export async function loadCacheStore<Value>(
-  database: Database,
-  key: string,
-  schema: ZodType<Value>,
-): Promise<CacheStore<Value>> {
-  const storedValue = await readRecord(database, key, schema);
-  const store = createStore<{ value: Value | null }>(() => ({ value: storedValue }));
-  store.subscribe(({ value }) => database.writeInBackground([createRecordChange(key, value)]));
-  return store;
 }

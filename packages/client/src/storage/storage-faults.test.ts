@@ -47,7 +47,7 @@ describe("a failed read at launch", () => {
 });
 
 describe("a failed read of an older month", () => {
-  it("holds back later writes", async () => {
+  it("blocks later writes", async () => {
     const stores = await createTestStores(seedState);
     const initialValues = new Map(stores.services.storage.values);
     stores.services.storage.setReadFailure(true);

@@ -5,7 +5,7 @@ import { logError } from "../diagnostics/log-error";
 export type StorageFailure =
   { operation: "read"; retry(): void } | { operation: "write"; retry(): void; cancel(): void };
 
-export type StorageStatus = {
+type StorageStatus = {
   failure: StorageFailure | null;
   /** True from the moment a value is quarantined until the user has been told. */
   hasUnreportedDamage: boolean;

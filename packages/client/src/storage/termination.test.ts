@@ -1,5 +1,6 @@
 import { sumEntries } from "@berapa/core/entries/entry-totals";
 import { getSeedSessionId } from "@berapa/dev/seed/seed-records";
+import { createBackupText } from "@berapa/test/support/create-backup-text";
 import { createTestDraft } from "@berapa/test/support/create-test-entry";
 import {
   cancelFailedWrites,
@@ -10,7 +11,6 @@ import {
   waitForQueuedWrites,
 } from "@berapa/test/support/test-stores";
 import { describe, expect, it, vi } from "vitest";
-import { createBackupFile } from "../backup/create-backup-file";
 import { addEntry, updateEntry } from "../journal/entry-actions";
 import { loadSessionsById } from "../journal/journal-sessions";
 import { deleteClosedSession, startNewSession } from "../journal/session-actions";
@@ -115,9 +115,9 @@ describe("termination between any two writes of a restore", () => {
   const emptyState = { settings: { homeCurrency: "THB" } };
 
   async function restoreSeedState(stores) {
-    const { file } = await createBackupFile(await createTestStores(seedState));
+    const backupText = await createBackupText(seedState);
     // A different phone has a different open session.
-    await restoreFromText(stores, file.text.replaceAll(getSeedSessionId(0), getSeedSessionId(9)));
+    await restoreFromText(stores, backupText.replaceAll(getSeedSessionId(0), getSeedSessionId(9)));
   }
 
   it("leaves every restored entry in its session and in the home currency", async () => {

@@ -5,7 +5,7 @@ import regionCurrencies from "./region-currencies.generated.json";
 const DEFAULT_MINOR_UNIT_COUNT = 2;
 const MAX_DISPLAY_SYMBOL_LENGTH = 3;
 
-export type SeparatorStyle = { groupMark: string; decimalMark: string };
+type SeparatorStyle = { groupMark: string; decimalMark: string };
 
 type CurrencyRecord = { symbols: string[]; separatorStyles: string[] };
 

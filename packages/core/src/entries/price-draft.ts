@@ -4,7 +4,7 @@ import { type Category, DEFAULT_CATEGORY } from "./category";
 import type { EntryDraft } from "./create-entry";
 import { MIN_QUANTITY } from "./entry";
 
-export type ScannedPrice = Money & { rawText: string };
+type ScannedPrice = Money & { rawText: string };
 
 /** A scanned or typed price that has not been added yet. */
 export type PriceDraft = {

@@ -10,7 +10,7 @@ describe("recalculateEntry", () => {
     expect(recalculateEntry(entry, "USD", laterRateSet)).toBe(entry);
   });
 
-  it("fills an entry that was saved without rates", () => {
+  it("converts an entry that was saved without rates", () => {
     const entry = createTestEntry({}, { rateSet: null });
     expect(recalculateEntry(entry, "USD", TEST_RATE_SET)).toMatchObject({
       homeAmount: "1.00",

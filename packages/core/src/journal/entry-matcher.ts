@@ -18,9 +18,9 @@ const NUMBER_SUFFIX = ` ?(?:${[...MULTIPLIERS.keys(), "-"].join("|")})(?!\\S)`;
 /** A number with its suffix, or a word. */
 const TERM_PATTERN = new RegExp(`\\d[\\d.,]*(?:${NUMBER_SUFFIX})?|[^\\d\\s]+`, "g");
 
-export type EntryMatcher = (entry: Entry) => boolean;
+type EntryMatcher = (entry: Entry) => boolean;
 
-export type SearchLabels = {
+type SearchLabels = {
   /** In the user's language. */
   categoryLabels: Record<Category, string>;
   sessionsById: Map<string, Pick<Session, "name">>;

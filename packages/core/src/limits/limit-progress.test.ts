@@ -16,7 +16,7 @@ describe("getLimitProgress", () => {
     ["40", "warning"],
     ["50", "warning"],
     ["50.01", "exceeded"],
-  ])("rates %s of 50 as %s", (spentAmount, expected) => {
+  ])("for spentAmount %s of 50 returns status %s", (spentAmount, expected) => {
     expect(createProgress(spentAmount).status).toBe(expected);
   });
 });

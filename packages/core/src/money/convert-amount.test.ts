@@ -2,7 +2,6 @@ import { createTestConversionContext } from "@berapa/test/support/create-test-en
 import { describe, expect, it } from "vitest";
 import { createConversionTerms } from "./conversion-terms";
 import { convertAmount } from "./convert-amount";
-import { getDisplayRate } from "./display-rate";
 
 const customRates = { IDR: { paidCurrency: "USD", paidAmount: "100", receivedAmount: "1750000" } };
 
@@ -100,29 +99,5 @@ describe("convertAmount with a card fee", () => {
   it("adds no fee to a price in the home currency", () => {
     const terms = createTerms("EUR", { homeCurrency: "EUR", cardFeePercent: "2.5" });
     expect(convertAmount("100", 1, terms)).toEqual({ homeAmount: "100.00", usdAmount: "125.00" });
-  });
-});
-
-describe("getDisplayRate", () => {
-  it.each([
-    ["IDR", "USD"],
-    ["USD", "IDR"],
-  ])(
-    "uses the direction that is at least 1 for source %s and home %s",
-    (sourceCurrency, homeCurrency) => {
-      expect(getDisplayRate(createTerms(sourceCurrency, { homeCurrency }))).toEqual({
-        baseCurrency: "USD",
-        quoteCurrency: "IDR",
-        rate: "16000",
-      });
-    },
-  );
-
-  it("returns the custom rate when one applies", () => {
-    expect(getDisplayRate(createTerms("IDR", { customRates })).rate).toBe("17500");
-  });
-
-  it("returns null when the source currency is the home currency", () => {
-    expect(getDisplayRate(createTerms("USD"))).toBeNull();
   });
 });

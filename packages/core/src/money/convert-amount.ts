@@ -7,7 +7,7 @@ import { type Money, roundToMinorUnits } from "./money";
 type ExchangeRatio = { sourceUnits: Decimal; targetUnits: Decimal };
 
 /** An amount is null when a rate that it needs is missing. */
-export type ConvertedAmounts = { homeAmount: string | null; usdAmount: string | null };
+type ConvertedAmounts = { homeAmount: string | null; usdAmount: string | null };
 
 const IDENTITY_RATIO: ExchangeRatio = { sourceUnits: new Decimal(1), targetUnits: new Decimal(1) };
 

@@ -16,7 +16,7 @@ describe("getRemainingScanCount", () => {
     expect(getRemainingScanCount(usedQuota, "2027-01-10")).toBe(5);
   });
 
-  it("does not refill a date that is returned to", () => {
+  it("keeps the used count of a date after a scan on another date", () => {
     expect(getRemainingScanCount(recordScan(usedQuota, "2027-01-10"), "2027-01-09")).toBe(0);
   });
 });

@@ -1,6 +1,6 @@
 import type { Meta, StoryObj } from "@storybook/react-native-web-vite";
 import { fn } from "storybook/test";
-import { STORY_RATE_SET } from "../../test/story-rate-set";
+import { SAMPLE_RATE_SET } from "../../test/sample-rate-set";
 import { CurrencyPicker } from "./currency-picker";
 
 const meta = {
@@ -10,7 +10,7 @@ const meta = {
     subtitle: "The currency on the tags you scan",
     selectedCurrency: "IDR",
     homeCurrency: "EUR",
-    rateSet: STORY_RATE_SET,
+    rateSet: SAMPLE_RATE_SET,
     pinnedSection: { title: "Recent", currencyCodes: ["IDR", "THB", "TRY"] },
     onSelect: fn(),
     onClose: fn(),

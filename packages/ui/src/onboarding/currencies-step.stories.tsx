@@ -1,6 +1,6 @@
 import type { Meta, StoryObj } from "@storybook/react-native-web-vite";
 import { fn } from "storybook/test";
-import { STORY_RATE_SET } from "../../test/story-rate-set";
+import { SAMPLE_RATE_SET } from "../../test/sample-rate-set";
 import { CurrenciesStep } from "./currencies-step";
 
 const meta = {
@@ -9,7 +9,7 @@ const meta = {
   args: {
     homeCurrency: "EUR",
     sourceCurrency: "IDR",
-    rateSet: STORY_RATE_SET,
+    rateSet: SAMPLE_RATE_SET,
     onHomeCurrencyPress: fn(),
     onSourceCurrencyPress: fn(),
     onContinue: fn(),

@@ -1,6 +1,6 @@
 import type { Meta, StoryObj } from "@storybook/react-native-web-vite";
 import { fn } from "storybook/test";
-import { STORY_RATE_SET } from "../../test/story-rate-set";
+import { SAMPLE_RATE_SET } from "../../test/sample-rate-set";
 import { CustomRateSheet } from "./custom-rate-sheet";
 import { createExchangeForm } from "./exchange-form";
 
@@ -11,7 +11,7 @@ const meta = {
   args: {
     form: createExchangeForm("IDR", null, "USD"),
     homeCurrency: "USD",
-    rateSet: STORY_RATE_SET,
+    rateSet: SAMPLE_RATE_SET,
     onChangeForm: fn(),
     onChangeCurrency: fn(),
     onSave: fn(),

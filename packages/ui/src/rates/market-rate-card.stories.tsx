@@ -1,6 +1,6 @@
 import type { Meta, StoryObj } from "@storybook/react-native-web-vite";
 import { fn } from "storybook/test";
-import { STORY_RATE_SET } from "../../test/story-rate-set";
+import { SAMPLE_RATE_SET } from "../../test/sample-rate-set";
 import { MarketRateCard } from "./market-rate-card";
 
 const meta = {
@@ -8,7 +8,7 @@ const meta = {
   args: {
     sourceCurrency: "IDR",
     homeCurrency: "USD",
-    rateSet: STORY_RATE_SET,
+    rateSet: SAMPLE_RATE_SET,
     rateAge: { isStale: false, dayCount: 0 },
     isRefreshing: false,
     onRefresh: fn(),

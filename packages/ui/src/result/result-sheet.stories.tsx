@@ -3,12 +3,12 @@ import { getLimitProgress } from "@berapa/core/limits/limit-progress";
 import { createMarketTerms } from "@berapa/core/money/conversion-terms";
 import type { Meta, StoryObj } from "@storybook/react-native-web-vite";
 import { fn } from "storybook/test";
-import { STORY_RATE_SET } from "../../test/story-rate-set";
+import { SAMPLE_RATE_SET } from "../../test/sample-rate-set";
 import { ResultSheet } from "./result-sheet";
 
 const scannedPrice = { amount: "45000", currencyCode: "IDR", rawText: "Rp 45.000" };
 const draft = createScannedDraft("draft-id", scannedPrice);
-const terms = createMarketTerms("IDR", "EUR", STORY_RATE_SET);
+const terms = createMarketTerms("IDR", "EUR", SAMPLE_RATE_SET);
 const customRate = { paidCurrency: "EUR", paidAmount: "100", receivedAmount: "1950000" };
 
 const meta = {

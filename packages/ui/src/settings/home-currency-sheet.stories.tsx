@@ -1,6 +1,6 @@
 import type { Meta, StoryObj } from "@storybook/react-native-web-vite";
 import { fn } from "storybook/test";
-import { STORY_RATE_SET } from "../../test/story-rate-set";
+import { SAMPLE_RATE_SET } from "../../test/sample-rate-set";
 import { HomeCurrencySheet } from "./home-currency-sheet";
 
 const meta = {
@@ -8,7 +8,7 @@ const meta = {
   args: {
     settings: { homeCurrency: "USD", dailyLimit: "100", weeklyLimit: "600", monthlyLimit: null },
     currencyCode: "THB",
-    rateSet: STORY_RATE_SET,
+    rateSet: SAMPLE_RATE_SET,
     onConfirm: fn(),
     onCancel: fn(),
   },

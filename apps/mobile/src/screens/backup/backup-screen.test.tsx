@@ -1,8 +1,8 @@
 import { QUARANTINE_KEY_PREFIX, SESSIONS_KEY_PREFIX } from "@berapa/client/storage/storage-keys";
+import { waitForever } from "@berapa/dev/fakes/wait";
 import { createBackupText } from "@berapa/test/support/create-backup-text";
 import { renderApp } from "@berapa/test/support/render-app";
-import { pressButtons } from "@berapa/test/support/scan-actions";
-import { cancelFailedSave } from "@berapa/test/support/settings-actions";
+import { cancelFailedSave, pressButtons } from "@berapa/test/support/screen-actions";
 import { screen } from "@testing-library/react-native";
 
 const url = "/backup";
@@ -119,7 +119,7 @@ describe("restore", () => {
 
   it("shows progress until the entries are stored", async () => {
     const { user, services } = await pickFile(backupText);
-    services.storage.setItem = () => new Promise(() => {});
+    services.storage.setItem = waitForever;
 
     await pressButtons(user, "Restore");
 

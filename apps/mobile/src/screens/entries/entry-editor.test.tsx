@@ -1,6 +1,6 @@
 import { renderApp } from "@berapa/test/support/render-app";
-import { pressButtons } from "@berapa/test/support/scan-actions";
-import { cancelFailedSave, THREE_ENTRIES } from "@berapa/test/support/spending-actions";
+import { cancelFailedSave, pressButtons } from "@berapa/test/support/screen-actions";
+import { THREE_ENTRIES } from "@berapa/test/support/seed-values";
 import { expect, it } from "@jest/globals";
 import { act, screen } from "@testing-library/react-native";
 
@@ -90,13 +90,18 @@ it("warns a free user who selects a locked date", async () => {
   expect(screen.getByRole("alert", { name: "That day is older than a week" })).toBeOnTheScreen();
 });
 
-it("deletes the entry and offers Undo", async () => {
+it("deletes the entry", async () => {
   const { user } = await openEditor();
 
   await pressButtons(user, "Delete");
 
   expect(await screen.findByText("8.00 USD")).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: "Undo" })).toBeOnTheScreen();
+});
+
+it("offers Undo after a deletion", async () => {
+  const { user } = await openEditor();
+  await pressButtons(user, "Delete");
+  expect(await screen.findByRole("button", { name: "Undo" })).toBeOnTheScreen();
 });
 
 it("asks before discarding a change", async () => {
@@ -119,7 +124,9 @@ it("keeps the typed note when the save fails", async () => {
   const app = await openEditor();
   await app.user.paste(screen.getByLabelText("Note"), "Gift");
 
-  await cancelFailedSave(app, "Save");
+  app.services.storage.setWriteFailure(true);
+  await pressButtons(app.user, "Save");
+  await cancelFailedSave(app.user);
 
   expect(await screen.findByLabelText("Note")).toHaveDisplayValue("Gift");
 });

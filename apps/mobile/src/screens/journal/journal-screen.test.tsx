@@ -1,6 +1,6 @@
 import { renderApp } from "@berapa/test/support/render-app";
-import { pressButtons } from "@berapa/test/support/scan-actions";
-import { deleteEntryRow, THREE_ENTRIES } from "@berapa/test/support/spending-actions";
+import { deleteEntryRow, pressButtons } from "@berapa/test/support/screen-actions";
+import { THREE_ENTRIES } from "@berapa/test/support/seed-values";
 import { describe, expect, it } from "@jest/globals";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 

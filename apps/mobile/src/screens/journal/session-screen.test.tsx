@@ -1,7 +1,7 @@
 import { getSeedSessionId } from "@berapa/dev/seed/seed-records";
 import { renderApp } from "@berapa/test/support/render-app";
-import { pressButtons } from "@berapa/test/support/scan-actions";
-import { THREE_ENTRIES } from "@berapa/test/support/spending-actions";
+import { pressButtons } from "@berapa/test/support/screen-actions";
+import { THREE_ENTRIES } from "@berapa/test/support/seed-values";
 import { expect, it } from "@jest/globals";
 import { screen } from "@testing-library/react-native";
 

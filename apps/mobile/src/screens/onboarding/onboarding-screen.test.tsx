@@ -1,5 +1,5 @@
 import { renderApp } from "@berapa/test/support/render-app";
-import { pressButtons } from "@berapa/test/support/scan-actions";
+import { pressButtons } from "@berapa/test/support/screen-actions";
 import { expect, it } from "@jest/globals";
 import { screen } from "@testing-library/react-native";
 

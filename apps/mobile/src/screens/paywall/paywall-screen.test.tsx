@@ -1,6 +1,6 @@
 import { createSubscription } from "@berapa/dev/fakes/fake-billing";
 import { advanceTimers, renderApp } from "@berapa/test/support/render-app";
-import { pressButtons } from "@berapa/test/support/scan-actions";
+import { pressButtons } from "@berapa/test/support/screen-actions";
 import { act, screen } from "@testing-library/react-native";
 
 const SUBSCRIBE_YEARLY = "Subscribe for $19.99 a year";

@@ -1,6 +1,5 @@
 import { renderApp } from "@berapa/test/support/render-app";
-import { pressButtons, scanPrice } from "@berapa/test/support/scan-actions";
-import { cancelFailedSave } from "@berapa/test/support/settings-actions";
+import { cancelFailedSave, pressButtons, scanPrice } from "@berapa/test/support/screen-actions";
 import { screen, waitFor } from "@testing-library/react-native";
 
 const url = "/rates";

@@ -1,5 +1,6 @@
+import { waitForDuration } from "@berapa/dev/fakes/wait";
 import { advanceTimers, renderApp } from "@berapa/test/support/render-app";
-import { pressButtons, scanPrice } from "@berapa/test/support/scan-actions";
+import { pressButtons, scanPrice } from "@berapa/test/support/screen-actions";
 import { describe, expect, it, jest } from "@jest/globals";
 import { act, screen } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
@@ -14,11 +15,15 @@ describe("the camera", () => {
     expect(services.camera.getPreviewProps()).toBeNull();
   });
 
-  it("stops in the background and starts again in the foreground", async () => {
+  it("stops in the background", async () => {
     const { services } = await renderApp();
-
     await act(async () => services.lifecycle.setForeground(false));
     expect(services.camera.getPreviewProps()).toBeNull();
+  });
+
+  it("starts again in the foreground", async () => {
+    const { services } = await renderApp();
+    await act(async () => services.lifecycle.setForeground(false));
 
     await act(async () => services.lifecycle.setForeground(true));
     expect(screen.getByRole("button", { name: "Scan price" })).toBeEnabled();
@@ -157,8 +162,7 @@ describe("the quota", () => {
   it("does not count a scan that finishes after the user left", async () => {
     const { user, services } = await renderApp();
     const { captureFrame } = services.camera;
-    services.camera.captureFrame = () =>
-      new Promise((resolve) => setTimeout(() => resolve(captureFrame()), 2000));
+    services.camera.captureFrame = () => waitForDuration(2000).then(captureFrame);
     await pressButtons(user, "Scan price");
 
     await user.press(screen.getByRole("tab", { name: "Total" }));

@@ -1,10 +1,10 @@
 import { renderApp } from "@berapa/test/support/render-app";
-import { pressButtons } from "@berapa/test/support/scan-actions";
+import { pressButtons } from "@berapa/test/support/screen-actions";
 import { describe, expect, it } from "@jest/globals";
 import { screen } from "@testing-library/react-native";
 
 describe("a typed price", () => {
-  const ADD_TYPED_PRICE = ["3", "2", "000", "Continue", "Add to total"];
+  const ADD_PRICE_BUTTON_NAMES = ["3", "2", "000", "Continue", "Add to total"];
 
   it("is converted while typing", async () => {
     const { user } = await renderApp({ settings: { homeCurrency: "EUR" } });
@@ -17,7 +17,7 @@ describe("a typed price", () => {
   it("does not use a scan", async () => {
     const { user } = await renderApp();
 
-    await pressButtons(user, "Type a price", ...ADD_TYPED_PRICE);
+    await pressButtons(user, "Type a price", ...ADD_PRICE_BUTTON_NAMES);
 
     expect(await screen.findByText("5 of 5 scans left")).toBeOnTheScreen();
   });
@@ -25,7 +25,7 @@ describe("a typed price", () => {
   it("can be added with no scans left", async () => {
     const { user } = await renderApp({ usedScanCount: 5 });
 
-    await pressButtons(user, "Type a price", ...ADD_TYPED_PRICE);
+    await pressButtons(user, "Type a price", ...ADD_PRICE_BUTTON_NAMES);
 
     expect(await screen.findByText("Added 2.00 USD")).toBeOnTheScreen();
   });
@@ -35,7 +35,7 @@ describe("a typed price", () => {
       beforeLaunch: ({ camera }) => camera.setPermission("denied"),
     });
 
-    await pressButtons(user, "Type a price instead", ...ADD_TYPED_PRICE);
+    await pressButtons(user, "Type a price instead", ...ADD_PRICE_BUTTON_NAMES);
 
     expect(await screen.findByText("Today 2.00 USD · 5 of 5 scans left")).toBeOnTheScreen();
   });
@@ -124,10 +124,10 @@ describe("the currency picker", () => {
 });
 
 describe("after a change of time zone", () => {
-  const ARRIVAL_STATE = { lastTimeZone: "Asia/Makassar", timeZone: "Asia/Bangkok" };
+  const TIME_ZONE_CHANGE_STATE = { lastTimeZone: "Asia/Makassar", timeZone: "Asia/Bangkok" };
 
   it("switches the source currency only when the offer is accepted", async () => {
-    const { user } = await renderApp(ARRIVAL_STATE);
+    const { user } = await renderApp(TIME_ZONE_CHANGE_STATE);
     expect(screen.getByRole("button", { name: /^IDR to USD/ })).toBeOnTheScreen();
 
     await pressButtons(user, "Use THB");
@@ -136,7 +136,7 @@ describe("after a change of time zone", () => {
   });
 
   it("does not repeat a dismissed offer", async () => {
-    const { user, restartApp } = await renderApp(ARRIVAL_STATE);
+    const { user, restartApp } = await renderApp(TIME_ZONE_CHANGE_STATE);
 
     await pressButtons(user, "Dismiss");
     await restartApp();

@@ -1,8 +1,8 @@
 import { createSubscription } from "@berapa/dev/fakes/fake-billing";
-import { createFixedRateSet } from "@berapa/dev/fakes/fake-rate-source";
+import { waitForever } from "@berapa/dev/fakes/wait";
 import { renderApp } from "@berapa/test/support/render-app";
-import { pressButtons } from "@berapa/test/support/scan-actions";
-import { cancelFailedSave } from "@berapa/test/support/settings-actions";
+import { cancelFailedSave, pressButtons } from "@berapa/test/support/screen-actions";
+import { STALE_RATE_SET } from "@berapa/test/support/seed-values";
 import { screen } from "@testing-library/react-native";
 
 const url = "/settings";
@@ -49,7 +49,7 @@ describe("home currency", () => {
 
   it("shows progress until the change is stored", async () => {
     const { user, services } = await selectHomeCurrency(/Thai baht/);
-    services.storage.setItem = () => new Promise(() => {});
+    services.storage.setItem = waitForever;
 
     await pressButtons(user, "Change currency");
 
@@ -151,7 +151,7 @@ it("keeps Show US dollars off after a restart", async () => {
 it("marks stale rates with their age", async () => {
   await renderApp({
     url,
-    rateSet: createFixedRateSet("2027-01-04T08:00:00.000Z"),
+    rateSet: STALE_RATE_SET,
     beforeLaunch: ({ connectivity }) => connectivity.setOnline(false),
   });
 

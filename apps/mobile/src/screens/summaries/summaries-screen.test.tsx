@@ -1,6 +1,6 @@
 import { renderApp } from "@berapa/test/support/render-app";
-import { pressButtons } from "@berapa/test/support/scan-actions";
-import { performAccessibilityAction, THREE_ENTRIES } from "@berapa/test/support/spending-actions";
+import { performAccessibilityAction, pressButtons } from "@berapa/test/support/screen-actions";
+import { THREE_ENTRIES } from "@berapa/test/support/seed-values";
 import { describe, expect, it } from "@jest/globals";
 import { screen } from "@testing-library/react-native";
 

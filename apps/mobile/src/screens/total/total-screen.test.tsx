@@ -1,10 +1,10 @@
 import { renderApp } from "@berapa/test/support/render-app";
-import { pressButtons } from "@berapa/test/support/scan-actions";
 import {
   cancelFailedSave,
   deleteEntryRow,
-  THREE_ENTRIES,
-} from "@berapa/test/support/spending-actions";
+  pressButtons,
+} from "@berapa/test/support/screen-actions";
+import { THREE_ENTRIES } from "@berapa/test/support/seed-values";
 import { describe, expect, it } from "@jest/globals";
 import { screen } from "@testing-library/react-native";
 
@@ -150,7 +150,9 @@ describe("New session", () => {
   it("keeps the typed name when the save fails", async () => {
     const app = await typeSessionName("Ubud");
 
-    await cancelFailedSave(app, "Start new session");
+    app.services.storage.setWriteFailure(true);
+    await pressButtons(app.user, "Start new session");
+    await cancelFailedSave(app.user);
 
     expect(await screen.findByLabelText(NAME_LABEL)).toHaveDisplayValue("Ubud");
   });

@@ -1,4 +1,4 @@
-export function delay(durationMs: number): Promise<void> {
+export function waitForDuration(durationMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 

@@ -1,15 +1,30 @@
 import type { SeedEntry } from "@berapa/dev/seed/seed-records";
 import { createTripEntries } from "@berapa/dev/seed/trip-entries";
-import type { Locator, Page } from "@playwright/test";
 import type { OpenAppOptions } from "./open-app";
-import { TRAVELLER_SETTINGS } from "./scan-steps";
-import { LARGEST_LIMITS } from "./settings-steps";
 
-const SWIPE_DISTANCE = 120;
+export const EUR_HOME_SETTINGS = {
+  homeCurrency: "EUR",
+  dailyLimit: "50",
+  recentCurrencies: ["IDR", "THB", "TRY"],
+};
+
+/** 18.40 EUR spent today. `lines` matches the default sample tag. */
+export const SCAN_OPTIONS: OpenAppOptions = {
+  settings: EUR_HOME_SETTINGS,
+  entries: [{ sourceAmount: "368000" }],
+  usedScanCount: 2,
+  lines: ["Rp 45.000"],
+};
+
+export const LARGEST_LIMITS = {
+  dailyLimit: "999999999999.99",
+  weeklyLimit: "1000000000000",
+  monthlyLimit: "1000000000000",
+};
 
 // biome-ignore format: one entry per line keeps the table readable.
 /** 732,000 IDR, which is 36.60 EUR or 45.76 USD. */
-export const BASKET_ENTRIES: SeedEntry[] = [
+export const FOUR_ENTRIES: SeedEntry[] = [
   { localTime: "11:05", sourceAmount: "45000", category: "groceries", note: "Kopi Bali", quantity: 2 },
   { localTime: "11:09", sourceAmount: "72000", category: "groceries" },
   { localTime: "11:22", sourceAmount: "150000", category: "food", note: "Babi guling" },
@@ -17,17 +32,14 @@ export const BASKET_ENTRIES: SeedEntry[] = [
 ];
 
 export const TRIP_OPTIONS: OpenAppOptions = {
-  settings: TRAVELLER_SETTINGS,
+  settings: EUR_HOME_SETTINGS,
   entries: createTripEntries(),
 };
 
 /** The fixed rates have no VND. */
 export const UNCONVERTED_OPTIONS: OpenAppOptions = {
-  settings: TRAVELLER_SETTINGS,
-  entries: [
-    ...BASKET_ENTRIES,
-    { localTime: "11:50", sourceAmount: "60000", sourceCurrency: "VND" },
-  ],
+  settings: EUR_HOME_SETTINGS,
+  entries: [...FOUR_ENTRIES, { localTime: "11:50", sourceAmount: "60000", sourceCurrency: "VND" }],
 };
 
 export const LARGEST_AMOUNT_OPTIONS: OpenAppOptions = {
@@ -44,20 +56,3 @@ export const LARGEST_AMOUNT_OPTIONS: OpenAppOptions = {
     },
   ],
 };
-
-export async function swipeLeft(row: Locator): Promise<void> {
-  await row.hover();
-  const box = await row.boundingBox();
-  if (box === null) {
-    throw new Error("row has no bounding box");
-  }
-  const { mouse } = row.page();
-  await mouse.down();
-  await mouse.move(box.x + box.width / 2 - SWIPE_DISTANCE, box.y + box.height / 2, { steps: 8 });
-  await mouse.up();
-}
-
-/** Leaves every later storage read pending. */
-export async function suspendStorageReads(page: Page): Promise<void> {
-  await page.evaluate("Storage.prototype.getItem = () => new Promise(() => {}); undefined");
-}
