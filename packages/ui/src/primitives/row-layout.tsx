@@ -108,5 +108,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     columnGap: SPACE.md,
     rowGap: SPACE.xs,
   },
-  textColumn: { flexGrow: 1, flexShrink: 1, gap: 1 },
+  // With `flexShrink`, Yoga would replace the flex basis with 0, and `body` would never wrap.
+  textColumn: { flexGrow: 1, maxWidth: "100%", gap: 1 },
 }));

@@ -60,5 +60,5 @@ export function RateDetails({ terms, rateAge }: RateDetailsProps): ReactNode {
 const styles = StyleSheet.create({
   details: { gap: SPACE.md, paddingTop: SPACE.md },
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACE.sm },
-  rate: { flexGrow: 1, flexShrink: 1 },
+  rate: { flexGrow: 1, maxWidth: "100%" },
 });
