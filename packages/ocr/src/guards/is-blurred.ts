@@ -1,26 +1,45 @@
-import { getHeight, getWidth } from "../image/bounds";
+import { containsX, getCenterX, getHeight, getHorizontalGap, getWidth } from "../image/bounds";
 import { getMedian } from "../image/statistics";
 import type { NumberLayout, NumberPatch } from "../layout/number-layout";
 import { isDigit } from "../recognition/line-character";
 
-// The width of an edge, in digit heights. Blur erases separators and small cents long before
-// digits, so a number whose separator is still legible tolerates more of it.
-const MAX_EDGE_WIDTH = 0.17;
+// The width of an edge, in digit heights. Blur erases small signs and cents first, then separators,
+// then digits, so the limit depends on the smallest detail that was or must be legible.
+const MAX_EDGE_WIDTH_BESIDE_SMALL_GLYPH = 0.14;
+const MAX_EDGE_WIDTH = 0.165;
 const MAX_EDGE_WIDTH_WITH_SEPARATOR = 0.22;
+
+// In digit heights.
+const MAX_SMALL_GLYPH_HEIGHT = 0.85;
+const MAX_SMALL_GLYPH_GAP = 0.4;
 
 // Sensor noise would pass for sharp edges, so rows are summed and gradients span two pixels.
 const ROWS_PER_BAND = 3;
 const GRADIENT_SPAN = 2;
 
 /** True when the edges of the digits are wide relative to their height, whatever the contrast. */
-export function isBlurred({ patch, characters }: NumberLayout): boolean {
+export function isBlurred(layout: NumberLayout): boolean {
+  const { patch } = layout;
   const { digitBounds } = patch;
   const bandCount = Math.floor(getHeight(digitBounds) / ROWS_PER_BAND);
   const edgeWidths = Array.from({ length: bandCount }, (_, index) =>
     measureSharpestEdge(patch, digitBounds.top + index * ROWS_PER_BAND),
   );
   const edgeWidth = getMedian(edgeWidths) / getHeight(digitBounds);
-  return edgeWidth > (characters.every(isDigit) ? MAX_EDGE_WIDTH : MAX_EDGE_WIDTH_WITH_SEPARATOR);
+  return edgeWidth > getMaxEdgeWidth(layout);
+}
+
+function getMaxEdgeWidth({ characters, glyphs, bounds, digitHeight }: NumberLayout): number {
+  const hasSmallNeighbor = glyphs.some(
+    (glyph) =>
+      !containsX(bounds, getCenterX(glyph)) &&
+      getHeight(glyph) < MAX_SMALL_GLYPH_HEIGHT * digitHeight &&
+      getHorizontalGap(glyph, bounds) < MAX_SMALL_GLYPH_GAP * digitHeight,
+  );
+  if (hasSmallNeighbor) {
+    return MAX_EDGE_WIDTH_BESIDE_SMALL_GLYPH;
+  }
+  return characters.every(isDigit) ? MAX_EDGE_WIDTH : MAX_EDGE_WIDTH_WITH_SEPARATOR;
 }
 
 /** The pixels that the steepest gradient of the band would need to cross the band's whole range. */

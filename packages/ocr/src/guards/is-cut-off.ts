@@ -1,14 +1,22 @@
 import type { Size } from "@berapa/core/recognition/geometry";
-import { type Bounds, expandBounds, getHorizontalGap } from "../image/bounds";
+import {
+  type Bounds,
+  expandBounds,
+  getCenterY,
+  getHeight,
+  getHorizontalGap,
+  getWidth,
+  uniteBounds,
+} from "../image/bounds";
 import { createSubregion, getCorners, type Region } from "../image/region";
-import { findAdjoiningGlyphs } from "../layout/find-adjoining-glyphs";
+import { FOREGROUND_THRESHOLD } from "../layout/extract-foreground";
 import type { NumberLayout } from "../layout/number-layout";
 import { getText } from "../recognition/line-character";
 
 // The blank that must lie between the text and a side of the frame, in digit heights. It is about
 // as wide as the gap before a further glyph.
 const DIGIT_CLEARANCE = 0.15;
-const SEPARATOR_CLEARANCE = 0.2;
+const SEPARATOR_CLEARANCE = 0.25;
 const NEIGHBOR_CLEARANCE = 0.03;
 const DETACHED_CENTS_CLEARANCE = 1.2;
 
@@ -17,14 +25,15 @@ const VERTICAL_TEST_MARGINS = { x: -0.2, y: 0.03 };
 const HORIZONTAL_TEST_MARGINS = { x: 0, y: -0.15 };
 
 // In digit heights.
-const MAX_NEIGHBOR_GAP = 0.6;
+const MAX_NEIGHBOR_GAP = 0.55;
 const MAX_DIGIT_OVERHANG = 0.12;
+const MIN_DIGIT_PART_HEIGHT = 0.15;
 const SMALL_DIGIT_PITCH = 0.4;
-const MAX_SEPARATOR_GAP = 0.3;
-const MAX_SEPARATOR_RISE = 0.35;
+const MAX_SEPARATOR_GAP = 0.45;
+const MAX_SEPARATOR_SIZE = 0.35;
 
 /** A fraction of the frame's height. Taller digits leave no room for a larger number beside them. */
-const MAX_CENTS_HEIGHT = 0.28;
+const MAX_CENTS_HEIGHT = 0.45;
 
 /** True when the number, or a glyph beside it, may continue beyond the edge of the frame. */
 export function isCutOff(frameSize: Size, region: Region, layout: NumberLayout): boolean {
@@ -49,31 +58,48 @@ export function isCutOff(frameSize: Size, region: Region, layout: NumberLayout):
   return (
     corners.some(({ y }) => y < 1 || y > frameSize.height - 1) ||
     lacksClearance(bounds, leftClearance, DIGIT_CLEARANCE) ||
-    findAdjoiningGlyphs(layout)
-      .filter((glyph) => mayContinueNumber(glyph, layout))
-      .some(isNeighborCutOff)
+    findNeighbors(layout).some(isNeighborCutOff)
   );
 }
 
-/** True for a glyph that stands where a further digit or separator would. */
-function mayContinueNumber(glyph: Bounds, layout: NumberLayout): boolean {
-  const { bounds, characters, digitHeight } = layout;
-  const overhang = Math.max(bounds.top - glyph.top, glyph.bottom - bounds.bottom);
-  const isAligned = overhang < MAX_DIGIT_OVERHANG * digitHeight || isSeparator(glyph, layout);
+/** The glyphs that stand where a further separator or digit would. */
+function findNeighbors(layout: NumberLayout): Bounds[] {
+  const { bounds, characters, digitHeight, glyphs } = layout;
+  const separators = glyphs.filter((glyph) => isSeparator(glyph, layout));
+  const punctuatedBounds = uniteBounds([bounds, ...separators]);
   const nextSmallDigitX = (characters.at(-1)?.x ?? 0) + SMALL_DIGIT_PITCH * digitHeight;
-  const isNear =
-    getHorizontalGap(glyph, bounds) < MAX_NEIGHBOR_GAP * digitHeight ||
+  const isNear = (glyph: Bounds): boolean =>
+    getHorizontalGap(glyph, punctuatedBounds) < MAX_NEIGHBOR_GAP * digitHeight ||
     (glyph.left > bounds.left && glyph.left < nextSmallDigitX);
-  return isAligned && isNear;
+  return [...separators, ...glyphs.filter((glyph) => isNear(glyph) && mayBeDigit(glyph, layout))];
+}
+
+function mayBeDigit(glyph: Bounds, { bounds, digitHeight }: NumberLayout): boolean {
+  const overhang = Math.max(bounds.top - glyph.top, glyph.bottom - bounds.bottom);
+  return (
+    overhang < MAX_DIGIT_OVERHANG * digitHeight &&
+    getHeight(glyph) >= MIN_DIGIT_PART_HEIGHT * digitHeight
+  );
 }
 
 function isSeparator(glyph: Bounds, { bounds, digitHeight }: NumberLayout): boolean {
   return (
-    bounds.bottom - glyph.top < MAX_SEPARATOR_RISE * digitHeight &&
+    bounds.bottom - glyph.top < MAX_SEPARATOR_SIZE * digitHeight &&
+    getWidth(glyph) < MAX_SEPARATOR_SIZE * digitHeight &&
     getHorizontalGap(glyph, bounds) < MAX_SEPARATOR_GAP * digitHeight
   );
 }
 
-function mayBeCents({ characters, digitHeight }: NumberLayout, frameSize: Size): boolean {
-  return /^\d{2,3}$/.test(getText(characters)) && digitHeight < MAX_CENTS_HEIGHT * frameSize.height;
+/** True for a short number that some shape precedes, which may be part of a taller digit. */
+function mayBeCents({ characters, digitHeight, patch }: NumberLayout, frameSize: Size): boolean {
+  const rowOffset = Math.round(getCenterY(patch.digitBounds)) * patch.width;
+  const valuesBefore = Array.from(
+    { length: patch.digitBounds.left - 1 },
+    (_, x) => patch.values[rowOffset + x] ?? 0,
+  );
+  return (
+    /^\d{2,3}$/.test(getText(characters)) &&
+    digitHeight < MAX_CENTS_HEIGHT * frameSize.height &&
+    valuesBefore.some((value) => value > FOREGROUND_THRESHOLD)
+  );
 }

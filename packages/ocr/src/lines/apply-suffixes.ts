@@ -1,10 +1,10 @@
-import { containsX, getHeight } from "../image/bounds";
+import { getCenterX, getHeight } from "../image/bounds";
 import {
   getDigitConfidence,
   getText,
   isDigit,
-  type LineCharacter,
   type Reading,
+  setDefect,
 } from "../recognition/line-character";
 import { isPriceWord } from "./find-prices";
 import type { Suffix } from "./read-suffixes";
@@ -37,10 +37,6 @@ export function applySuffixes(line: Reading, suffixes: readonly Suffix[]): Readi
     reading = setDefect(line, "partlyRead");
   }
   return priceWord ? appendPriceWord(reading, priceWord.reading) : reading;
-}
-
-function setDefect(reading: Reading, defect: LineCharacter["defect"]): Reading {
-  return reading.map((character) => ({ ...character, defect }));
 }
 
 function insertSmallDigits(line: Reading, suffix: Suffix): Reading {
@@ -81,7 +77,8 @@ function isCoveredByLine({ bounds, relativeHeight }: Suffix, line: Reading): boo
   return line.some((character) =>
     isDigit(character)
       ? character.x + digitExtent > bounds.right
-      : containsX(bounds, character.x) && /[A-Za-z\p{Sc}]/u.test(character.text),
+      : Math.abs(character.x - getCenterX(bounds)) < digitExtent &&
+        /[A-Za-z\p{Sc}]/u.test(character.text),
   );
 }
 

@@ -18,6 +18,9 @@ const MIN_LEAD = 1.2;
 /** The weight of a reading without a price, against every amount. */
 const NO_PRICE_CONFIDENCE = 0.4;
 
+/** One mark as both the group and the decimal mark: "2.080.00". */
+const CONFUSED_SEPARATORS = /([.,])\d{3}\1\d{2}$/;
+
 /** What one reading says. `amounts` and `marks` are keys for comparison. */
 type Vote = {
   reading: Reading;
@@ -67,7 +70,10 @@ function createVote(reading: Reading): Vote {
     reading,
     amounts: expressions.map(getAmountKey).join(),
     marks: expressions.flatMap(({ marks }) => marks.map((mark) => mark.text)).join(),
-    isValid: prices.every(({ status }) => status === "valid"),
+    isValid: prices.every(
+      ({ status, expression }) =>
+        status === "valid" && !CONFUSED_SEPARATORS.test(expression.numberText),
+    ),
     confidence: prices.length === 0 ? NO_PRICE_CONFIDENCE : getDigitConfidence(reading),
   };
 }

@@ -2,6 +2,7 @@ import { findMaximum } from "@berapa/core/price-selection/find-maximum";
 import { MIN_DIGIT_CONFIDENCE } from "@berapa/core/price-selection/select-price";
 import type { TextLine } from "@berapa/core/recognition/text-recognizer";
 import { SIGN_CLASSES } from "../glyphs/glyph-classes";
+import { followsTallerDigit } from "../guards/follows-taller-digit";
 import { type Bounds, containsX, expandBounds, uniteBounds } from "../image/bounds";
 import { getCorners, getLocalBounds, getOwnBounds, type Region } from "../image/region";
 import { findAdjoiningGlyphs } from "../layout/find-adjoining-glyphs";
@@ -15,6 +16,7 @@ import {
   getText,
   type LineCharacter,
   type Reading,
+  setDefect,
 } from "../recognition/line-character";
 import { type Crop, type LineSource, readCharacters } from "../recognition/read-characters";
 import { applySuffixes } from "./apply-suffixes";
@@ -61,6 +63,9 @@ export async function readLine(
       ? { ...layout, characters }
       : measureNumber(frame, region, characters),
   );
+  if (layouts[0] && (await followsTallerDigit(source, reading, layouts[0]))) {
+    return buildTextLine(source, setDefect(reading, "partlyRead"), layouts);
+  }
   return buildTextLine(source, markUnreadGaps(reading, layouts), layouts);
 }
 

@@ -55,8 +55,8 @@ function classifySuffix(
 ): Suffix["kind"] | null {
   const text = getText(reading);
   if (getCenterY(bounds) > layout.bounds.bottom) {
-    // A barcode under the number can pass for a single sign.
-    return isPriceWord(text) && text.length > 1 ? "priceWord" : null;
+    // A barcode under the number can pass for a sign, so only a Latin word counts.
+    return isPriceWord(text) && /^[a-z]{2}/i.test(text) ? "priceWord" : null;
   }
   if (SMALL_DIGITS.test(text)) {
     return "smallDigits";

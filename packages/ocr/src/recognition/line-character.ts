@@ -44,3 +44,7 @@ export function findNumbers(reading: Reading): Reading[] {
 export function clearConfidence(character: LineCharacter): LineCharacter {
   return { ...character, confidence: 0 };
 }
+
+export function setDefect(reading: Reading, defect: LineCharacter["defect"]): Reading {
+  return reading.map((character) => ({ ...character, defect }));
+}

@@ -1,0 +1,28 @@
+import { expandBounds } from "../image/bounds";
+import type { NumberLayout } from "../layout/number-layout";
+import { getText, isDigit, type Reading } from "../recognition/line-character";
+import { type Crop, type LineSource, readCharacters } from "../recognition/read-characters";
+
+const LEADING_SHORT_NUMBER = /^[.,]?\d{2,3}\D*$/;
+
+/** In digit heights: room for digits up to 2.5 times as tall, aligned at the top or the bottom. */
+const SURROUNDINGS = { x: 2.5, y: 1.2 };
+const CROP: Crop = { margins: { x: 0.1, y: 0 }, stretch: 1.2 };
+const MIN_TALLER_DIGIT_CONFIDENCE = 0.7;
+
+/** True when `line` is only the cents of a price whose taller digits the detector missed. */
+export async function followsTallerDigit(
+  source: LineSource,
+  line: Reading,
+  { bounds }: NumberLayout,
+): Promise<boolean> {
+  if (!LEADING_SHORT_NUMBER.test(getText(line)) || line.some(({ isSmall }) => isSmall)) {
+    return false;
+  }
+  const surroundings = { ...expandBounds(bounds, SURROUNDINGS), right: bounds.right };
+  const digits = (await readCharacters(source, surroundings, CROP)).filter(isDigit);
+  const hasDigitBefore = digits.some(
+    ({ x, confidence }) => x < bounds.left && confidence >= MIN_TALLER_DIGIT_CONFIDENCE,
+  );
+  return hasDigitBefore && getText(digits) !== getText(line.filter(isDigit));
+}
