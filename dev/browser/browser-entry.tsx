@@ -1,3 +1,4 @@
+import "./native-defaults.css";
 import { createDeviceCamera } from "@berapa/mobile/platform/camera/device-camera";
 import { getCoverBounds, getFrameCrop } from "@berapa/mobile/platform/camera/frame-crop";
 import { registerApp } from "@berapa/mobile/register-app";

@@ -1,21 +1,19 @@
 import { LANGUAGE_CODES } from "@berapa/core/settings/language";
+import { defineMissingApis } from "@berapa/dev/browser/define-missing-apis";
 import type { Preview, StoryContext } from "@storybook/react-native-web-vite";
 import type { ComponentType, ReactElement } from "react";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { SafeAreaInsetsContext, SafeAreaProvider } from "react-native-safe-area-context";
 import { DEFAULT_LOCALE } from "../src/i18n/locale";
 import { Screen } from "../src/shell/screen";
 import { UiProvider } from "../src/shell/ui-provider";
 import { type ColorScheme, THEMES } from "../src/theme/theme";
+import "../../../dev/browser/native-defaults.css";
 import "./fonts.css";
 
 const PHONE_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
 
-// react-native-web lacks these functions.
-Object.assign(AccessibilityInfo, {
-  announceForAccessibilityWithOptions: () => {},
-  sendAccessibilityEvent: () => {},
-});
+defineMissingApis();
 
 function wrapStory(Story: ComponentType, { globals, parameters }: StoryContext): ReactElement {
   const colorScheme: ColorScheme = globals.theme;

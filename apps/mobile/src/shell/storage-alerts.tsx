@@ -13,7 +13,7 @@ export function StorageAlerts({ failure }: { failure: StorageFailure | null }): 
 
   if (failure?.operation === "read") {
     return (
-      <Overlay isOpen onBackPress={failure.retry}>
+      <Overlay onBackPress={failure.retry}>
         <ReadFailureView onRetry={failure.retry} />
       </Overlay>
     );

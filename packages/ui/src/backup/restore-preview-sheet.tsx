@@ -44,7 +44,6 @@ export function RestorePreviewSheet({
 
   return (
     <Sheet
-      isOpen
       title={t("backup.preview.title")}
       subtitle={t("backup.preview.subtitle", { date: formatDate(backupDate) })}
       onClose={onCancel}

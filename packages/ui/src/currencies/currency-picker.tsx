@@ -21,7 +21,6 @@ export type CurrencyPickerProps = CurrencySearchProps & {
   onClose(): void;
 };
 
-/** A full-height sheet, open while it is mounted. */
 export function CurrencyPicker({
   title,
   subtitle,
@@ -29,7 +28,7 @@ export function CurrencyPicker({
   ...searchProps
 }: CurrencyPickerProps): ReactElement {
   return (
-    <Sheet isOpen isFullHeight hasCloseButton title={title} subtitle={subtitle} onClose={onClose}>
+    <Sheet isFullHeight hasCloseButton title={title} subtitle={subtitle} onClose={onClose}>
       <CurrencySearch {...searchProps} />
     </Sheet>
   );

@@ -37,9 +37,7 @@ export function CategoryPicker({ selectedCategory, onSelect }: CategoryPickerPro
                 style={[styles.selection, { borderColor: foreground, backgroundColor: background }]}
               />
             )}
-            <View>
-              <Icon size={22} weight="duotone" color={foreground} />
-            </View>
+            <Icon size={22} weight="duotone" color={foreground} />
             <AppText
               variant="labelSmall"
               color="textSecondary"

@@ -59,7 +59,6 @@ export function EntryEditorSheet({
   return (
     <Sheet
       {...sheetProps}
-      isOpen
       title={t("entry.editorTitle")}
       hasCloseButton
       footer={

@@ -37,7 +37,6 @@ export function SessionNameSheet({
   return (
     <Sheet
       {...sheetProps}
-      isOpen
       hasCloseButton
       hasUnsavedInput={name.trim() !== initialName}
       footer={<Button label={submitLabel} isBusy={isSubmitting} onPress={handleSubmit} />}

@@ -8,7 +8,7 @@ type LicenseSheetProps = { notice: Notice; licenseTexts: string[]; onClose(): vo
 
 export function LicenseSheet({ notice, licenseTexts, onClose }: LicenseSheetProps): ReactElement {
   return (
-    <Sheet isOpen hasCloseButton title={notice.name} subtitle={notice.license} onClose={onClose}>
+    <Sheet hasCloseButton title={notice.name} subtitle={notice.license} onClose={onClose}>
       <Card tabIndex={0}>
         <AppText variant="label" weight="regular" accessibilityLanguage="en">
           {licenseTexts[notice.textIndex]}

@@ -7,12 +7,11 @@ import { Banner } from "../states/banner";
 
 type LimitBannerProps = {
   progress: LimitProgress;
-  onDismiss?(): void;
   style?: StyleProp<ViewStyle>;
 };
 
 /** Renders nothing while `progress.status` is "ok". */
-export function LimitBanner({ progress, ...bannerProps }: LimitBannerProps): ReactElement | null {
+export function LimitBanner({ progress, style }: LimitBannerProps): ReactElement | null {
   const t = useTranslate();
   const { formatAmountWithCode } = useFormatters();
   const { period, status, currencyCode } = progress;
@@ -27,7 +26,7 @@ export function LimitBanner({ progress, ...bannerProps }: LimitBannerProps): Rea
         tone="error"
         title={t(`limits.${period}.exceededTitle`)}
         message={t(`limits.${period}.excess`, { amount })}
-        {...bannerProps}
+        style={style}
       />
     );
   }
@@ -38,7 +37,7 @@ export function LimitBanner({ progress, ...bannerProps }: LimitBannerProps): Rea
       tone="warning"
       title={t(`limits.${period}.${titleKey}`)}
       message={t(`limits.${period}.remaining`, { amount })}
-      {...bannerProps}
+      style={style}
     />
   );
 }

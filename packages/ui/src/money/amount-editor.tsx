@@ -4,7 +4,6 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useFormatters } from "../i18n/use-formatters";
 import { AppText } from "../primitives/app-text";
 import { Card } from "../primitives/card";
-import { FieldError } from "../primitives/field-error";
 import { SPACE } from "../theme/tokens";
 import { useIsShortScreen } from "../theme/use-is-short-screen";
 import { applyKeypadKey, type KeypadKey } from "./amount-input";
@@ -20,7 +19,6 @@ export type AmountEditorProps = {
   maxAmount?: string;
   /** A line under the figure, such as its converted amounts. */
   caption?: string;
-  errorMessage?: string;
   onChangeText(inputText: string): void;
 };
 
@@ -30,7 +28,6 @@ export function AmountEditor({
   fractionDigitCount,
   maxAmount = String(MAX_AMOUNT),
   caption,
-  errorMessage,
   onChangeText,
 }: AmountEditorProps): ReactElement {
   const { formatNumber } = useFormatters();
@@ -57,7 +54,6 @@ export function AmountEditor({
             {caption}
           </AppText>
         ) : null}
-        {errorMessage ? <FieldError message={errorMessage} /> : null}
       </Card>
       <Keypad hasDecimalKey={fractionDigitCount > 0} onKeyPress={handleKeyPress} />
     </View>

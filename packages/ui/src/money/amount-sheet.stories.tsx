@@ -1,5 +1,4 @@
 import type { Meta, StoryObj } from "@storybook/react-native-web-vite";
-import { useArgs } from "storybook/preview-api";
 import { fn } from "storybook/test";
 import { DropdownChip } from "../primitives/dropdown-chip";
 import { AmountSheet } from "./amount-sheet";
@@ -7,17 +6,12 @@ import { AmountSheet } from "./amount-sheet";
 const meta = {
   component: AmountSheet,
   args: {
-    isOpen: true,
     title: "Edit price",
     initialAmount: "1299.90",
     unit: "TRY",
     fractionDigitCount: 2,
     onSubmit: fn(),
     onClose: fn(),
-  },
-  render: function Render(args) {
-    const [, updateArgs] = useArgs();
-    return <AmountSheet {...args} onClose={() => updateArgs({ isOpen: false })} />;
   },
 } satisfies Meta<typeof AmountSheet>;
 

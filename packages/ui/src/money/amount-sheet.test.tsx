@@ -7,7 +7,6 @@ jest.useFakeTimers();
 function createSheet(overrides) {
   return (
     <AmountSheet
-      isOpen
       title="Edit price"
       initialAmount={null}
       unit="TRY"
@@ -59,7 +58,7 @@ it("disables Done while the amount is zero", () => {
 it("starts from initialAmount when reopened", () => {
   renderComponent(createSheet({ initialAmount: "50.00" }));
   pressButtons("7");
-  screen.rerender(createSheet({ initialAmount: "50.00", isOpen: false }));
+  screen.rerender(null);
   screen.rerender(createSheet({ initialAmount: "50.00" }));
   expect(screen.getByText("50 TRY")).toBeOnTheScreen();
 });

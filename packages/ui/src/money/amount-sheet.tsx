@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslate } from "../i18n/use-translate";
 import type { ButtonProps } from "../primitives/button";
 import { ButtonRow } from "../primitives/button-row";
@@ -6,10 +6,7 @@ import { Sheet, type SheetProps } from "../shell/sheet";
 import { AmountEditor, type AmountEditorProps } from "./amount-editor";
 import { createAmountInput, limitFractionDigits, parseAmountInput } from "./amount-input";
 
-type AmountSheetProps = Pick<
-  SheetProps,
-  "isOpen" | "title" | "subtitle" | "headerTrailing" | "onClose"
-> &
+type AmountSheetProps = Pick<SheetProps, "title" | "subtitle" | "headerTrailing" | "onClose"> &
   Pick<AmountEditorProps, "unit" | "fractionDigitCount" | "maxAmount"> & {
     initialAmount: string | null;
     /** Defaults to "Done". */
@@ -23,12 +20,8 @@ type AmountSheetProps = Pick<
     onSubmitEmpty?(): void;
   };
 
-/** A sheet that edits one amount. Each opening starts from `initialAmount`. */
-export function AmountSheet(props: AmountSheetProps): ReactNode {
-  return props.isOpen && <OpenAmountSheet {...props} />;
-}
-
-function OpenAmountSheet({
+/** A sheet that edits one amount. */
+export function AmountSheet({
   initialAmount,
   unit,
   fractionDigitCount,

@@ -12,7 +12,6 @@ export function BillingDialog({ notice, onClose }: BillingDialogProps): ReactEle
   const t = useTranslate();
   return (
     <Dialog
-      isOpen
       title={t(`paywall.notices.${notice}.title`)}
       message={t(`paywall.notices.${notice}.message`)}
       onClose={onClose}

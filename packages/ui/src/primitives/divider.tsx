@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { View, type ViewProps } from "react-native";
+import { View } from "react-native";
 import { createThemedStyles } from "../theme/create-themed-styles";
 
-export function Divider({ style }: Pick<ViewProps, "style">): ReactElement {
+export function Divider(): ReactElement {
   const styles = useStyles();
-  return <View style={[styles.divider, style]} />;
+  return <View style={styles.divider} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -11,7 +11,6 @@ import { useScript } from "./use-script";
 export type InputBoxProps = Omit<TextInputProps, "style" | "onFocus" | "onBlur"> & {
   value: string;
   onChangeText(text: string): void;
-  isInvalid?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
 };
@@ -20,7 +19,6 @@ export type InputBoxProps = Omit<TextInputProps, "style" | "onFocus" | "onBlur">
 export function InputBox({
   value,
   onChangeText,
-  isInvalid = false,
   leading,
   trailing,
   ...inputProps
@@ -42,7 +40,7 @@ export function InputBox({
   }
 
   return (
-    <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
+    <View style={[styles.box, isFocused && styles.focused]}>
       {leading}
       <Input
         value={displayedText}
@@ -78,7 +76,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     outlineStyle: "solid",
     outlineWidth: 1,
   },
-  invalid: { borderColor: colors.errorText, outlineColor: colors.errorText },
   input: {
     flex: 1,
     minWidth: 0,
@@ -87,7 +84,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingLeft: 0,
     paddingRight: SPACE.sm,
     color: colors.textPrimary,
-    outlineStyle: "solid",
-    outlineWidth: 0,
   },
 }));

@@ -10,7 +10,7 @@ const TRACK_PADDING = 3;
 const THUMB_SIZE = 22;
 const THUMB_ON_OFFSET = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
 
-type SwitchRowProps = Pick<RowProps, "title" | "subtitle" | "icon" | "isDisabled"> & {
+type SwitchRowProps = Pick<RowProps, "title" | "subtitle" | "icon"> & {
   isOn: boolean;
   onChange(isOn: boolean): void;
 };

@@ -11,4 +11,3 @@ export default meta;
 type Story = StoryObj<typeof meta>;
 
 export const Default: Story = {};
-export const Invalid: Story = { args: { errorMessage: "Use 120 characters or fewer." } };

@@ -84,7 +84,6 @@ export function CustomRateSheet({
 
   return (
     <Sheet
-      isOpen
       title={t("rates.custom.title")}
       isTitleHidden={isTitleHidden}
       hasCloseButton={isStored}

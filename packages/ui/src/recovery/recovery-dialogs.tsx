@@ -12,7 +12,6 @@ export function SaveFailureDialog({ onRetry, onCancel }: SaveFailureDialogProps)
   const t = useTranslate();
   return (
     <ConfirmDialog
-      isOpen
       title={t("recovery.saveFailure.title")}
       message={t("recovery.saveFailure.message")}
       confirmLabel={t("common.retry")}
@@ -26,7 +25,6 @@ export function DamagedDataDialog({ onClose }: { onClose(): void }): ReactElemen
   const t = useTranslate();
   return (
     <Dialog
-      isOpen
       title={t("recovery.damagedData.title")}
       message={t("recovery.damagedData.message")}
       onClose={onClose}

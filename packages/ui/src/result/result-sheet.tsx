@@ -33,7 +33,6 @@ type ResultSheetProps = {
   onDiscard(): void;
 };
 
-/** Open while it is mounted. */
 export function ResultSheet({
   draft,
   terms,
@@ -78,7 +77,6 @@ export function ResultSheet({
 
   return (
     <Sheet
-      isOpen
       isTitleHidden
       title={t("result.title")}
       announcement={[...new Set(amountTexts)].join(" = ")}

@@ -64,7 +64,6 @@ export function HomeCurrencySheet({
 
   return (
     <Sheet
-      isOpen
       title={t("settings.homeCurrency.title", { currencyCode })}
       onClose={onCancel}
       footer={

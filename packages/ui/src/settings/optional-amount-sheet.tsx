@@ -16,7 +16,7 @@ type OptionalAmountSheetProps = OptionalAmountProps &
     "title" | "subtitle" | "unit" | "fractionDigitCount" | "maxAmount" | "getCaption"
   >;
 
-/** Edits a setting that is either a positive amount or off. Open while it is mounted. */
+/** Edits a setting that is either a positive amount or off. */
 export function OptionalAmountSheet({
   onSave,
   ...sheetProps
@@ -29,7 +29,6 @@ export function OptionalAmountSheet({
   };
   return (
     <AmountSheet
-      isOpen
       submitLabel={t("common.save")}
       secondaryAction={sheetProps.initialAmount === null ? undefined : removeAction}
       onSubmit={onSave}

@@ -1,14 +1,12 @@
 import type { Meta, StoryObj } from "@storybook/react-native-web-vite";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { UsersIcon } from "phosphor-react-native/src/icons/Users";
-import { useArgs } from "storybook/preview-api";
 import { fn } from "storybook/test";
 import { ActionMenu } from "./action-menu";
 
 const meta = {
   component: ActionMenu,
   args: {
-    isOpen: true,
     title: "This session",
     onClose: fn(),
     actions: [
@@ -20,10 +18,6 @@ const meta = {
       },
       { title: "Clear", icon: TrashIcon, isDestructive: true, onPress: fn() },
     ],
-  },
-  render: function Render(args) {
-    const [, updateArgs] = useArgs();
-    return <ActionMenu {...args} onClose={() => updateArgs({ isOpen: false })} />;
   },
 } satisfies Meta<typeof ActionMenu>;
 

@@ -14,21 +14,20 @@ export type MenuAction = {
 };
 
 type ActionMenuProps = {
-  isOpen: boolean;
   title: string;
   actions: readonly MenuAction[];
   onClose(): void;
 };
 
 /** Calls `onClose`, then the selected action's `onPress`. */
-export function ActionMenu({ isOpen, title, actions, onClose }: ActionMenuProps): ReactElement {
+export function ActionMenu({ title, actions, onClose }: ActionMenuProps): ReactElement {
   function selectAction(action: MenuAction): void {
     onClose();
     action.onPress();
   }
 
   return (
-    <Sheet isOpen={isOpen} title={title} hasCloseButton onClose={onClose}>
+    <Sheet title={title} hasCloseButton onClose={onClose}>
       <ListGroup>
         {actions.map((action) => (
           <ListRow

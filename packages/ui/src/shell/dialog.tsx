@@ -10,7 +10,7 @@ import { Overlay } from "./overlay";
 import { useOverlayOpacity } from "./overlay-layer";
 import { useScreenReaderFocus } from "./use-screen-reader-focus";
 
-type DialogCardProps = {
+type DialogProps = {
   title: string;
   message?: string;
   /** Without it, the backdrop and the back button do nothing. */
@@ -18,19 +18,17 @@ type DialogCardProps = {
   children: ReactNode;
 };
 
-export function Dialog({
-  isOpen,
-  ...cardProps
-}: DialogCardProps & { isOpen: boolean }): ReactElement {
+/** Open while it is mounted. */
+export function Dialog(props: DialogProps): ReactElement {
   return (
-    <Overlay isOpen={isOpen} onBackPress={() => cardProps.onClose?.()}>
-      <Backdrop onPress={cardProps.onClose} />
-      <DialogCard {...cardProps} />
+    <Overlay onBackPress={() => props.onClose?.()}>
+      <Backdrop onPress={props.onClose} />
+      <DialogCard {...props} />
     </Overlay>
   );
 }
 
-function DialogCard({ title, message, onClose, children }: DialogCardProps): ReactElement {
+function DialogCard({ title, message, onClose, children }: DialogProps): ReactElement {
   const styles = useStyles();
   const opacity = useOverlayOpacity();
   const cardRef = useScreenReaderFocus();

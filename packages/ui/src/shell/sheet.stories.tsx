@@ -1,5 +1,4 @@
 import type { Meta, StoryObj } from "@storybook/react-native-web-vite";
-import { useArgs } from "storybook/preview-api";
 import { fn } from "storybook/test";
 import { Button } from "../primitives/button";
 import { TextField } from "../primitives/text-field";
@@ -8,15 +7,10 @@ import { Sheet } from "./sheet";
 const meta = {
   component: Sheet,
   args: {
-    isOpen: true,
     title: "New session",
     onClose: fn(),
     children: <TextField label="Name" value="Ubud market" onChangeText={fn()} />,
     footer: <Button label="Start" onPress={fn()} />,
-  },
-  render: function Render(args) {
-    const [, updateArgs] = useArgs();
-    return <Sheet {...args} onClose={() => updateArgs({ isOpen: false })} />;
   },
 } satisfies Meta<typeof Sheet>;
 

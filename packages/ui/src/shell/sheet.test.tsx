@@ -8,7 +8,7 @@ jest.useFakeTimers();
 
 function createSheet(overrides) {
   return (
-    <Sheet isOpen title="Edit entry" onClose={jest.fn()} {...overrides}>
+    <Sheet title="Edit entry" onClose={jest.fn()} {...overrides}>
       <Text>Sheet content</Text>
     </Sheet>
   );
@@ -36,7 +36,7 @@ it.each([
   [250, 0],
 ])("%i ms after closing, has its content mounted %i times", (elapsedMs, expectedCount) => {
   renderComponent(createSheet());
-  screen.rerender(createSheet({ isOpen: false }));
+  screen.rerender(null);
   act(() => jest.advanceTimersByTime(elapsedMs));
   expect(screen.queryAllByText("Sheet content", { includeHiddenElements: true })).toHaveLength(
     expectedCount,
@@ -75,7 +75,8 @@ describe("Android's back button", () => {
   });
 
   it("reaches the navigator when the sheet is closed", () => {
-    renderComponent(createSheet({ isOpen: false }));
+    renderComponent(createSheet());
+    screen.rerender(null);
     expect(pressBackButton()).toBe(false);
   });
 
@@ -102,7 +103,7 @@ describe("Android's back button", () => {
   });
 
   it("is consumed by a ProgressDialog", () => {
-    renderComponent(<ProgressDialog isOpen title="Restoring" />);
+    renderComponent(<ProgressDialog title="Restoring" progress={0} />);
     expect(pressBackButton()).toBe(true);
   });
 });

@@ -6,20 +6,16 @@ import { Overlay } from "./overlay";
 import { SheetPanel, type SheetPanelContent } from "./sheet-panel";
 
 export type SheetProps = SheetPanelContent & {
-  isOpen: boolean;
   /** Called for a swipe down, a tap on the backdrop and Android's back button. */
   onClose(): void;
   /** Disables the swipe, and asks for confirmation before calling `onClose`. */
   hasUnsavedInput?: boolean;
-  /** False disables the swipe and the backdrop; the back button still works. */
-  isDismissible?: boolean;
 };
 
+/** Open while it is mounted. */
 export function Sheet({
-  isOpen,
   onClose,
   hasUnsavedInput = false,
-  isDismissible = true,
   ...panelContent
 }: SheetProps): ReactElement {
   const t = useTranslate();
@@ -40,24 +36,25 @@ export function Sheet({
 
   return (
     <>
-      <Overlay isOpen={isOpen} onBackPress={requestClose}>
-        <Backdrop onPress={isDismissible ? requestClose : undefined} />
+      <Overlay onBackPress={requestClose}>
+        <Backdrop onPress={requestClose} />
         <SheetPanel
-          isSwipeEnabled={isDismissible && !hasUnsavedInput}
+          isSwipeEnabled={!hasUnsavedInput}
           onRequestClose={requestClose}
           {...panelContent}
         />
       </Overlay>
-      <ConfirmDialog
-        isOpen={isOpen && isConfirmingDiscard}
-        title={t("common.unsavedInput.title")}
-        message={t("common.unsavedInput.message")}
-        confirmLabel={t("common.unsavedInput.discard")}
-        cancelLabel={t("common.unsavedInput.keepEditing")}
-        isDestructive
-        onConfirm={handleDiscard}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
+      {isConfirmingDiscard && (
+        <ConfirmDialog
+          title={t("common.unsavedInput.title")}
+          message={t("common.unsavedInput.message")}
+          confirmLabel={t("common.unsavedInput.discard")}
+          cancelLabel={t("common.unsavedInput.keepEditing")}
+          isDestructive
+          onConfirm={handleDiscard}
+          onCancel={() => setIsConfirmingDiscard(false)}
+        />
+      )}
     </>
   );
 }

@@ -14,12 +14,11 @@ export const Exceeded: Story = {};
 export const Warning: Story = {
   args: { tone: "warning", title: "Close to your daily limit", message: "8.00 EUR left today." },
 };
-export const WithAction: Story = {
+export const Dismissible: Story = {
   args: {
     tone: "info",
-    title: "In Thailand now?",
-    message: "Prices there are in Thai baht.",
-    action: { label: "Switch to THB", onPress: fn() },
+    title: "Rates updated",
+    message: "Saved entries keep their rates.",
     onDismiss: fn(),
   },
 };

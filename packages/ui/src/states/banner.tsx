@@ -7,10 +7,9 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { useTranslate } from "../i18n/use-translate";
 import { AppText } from "../primitives/app-text";
 import { IconButton } from "../primitives/icon-button";
-import { ScalePressable } from "../primitives/scale-pressable";
 import type { IconComponent } from "../theme/icon";
 import { useTheme } from "../theme/theme";
-import { RADIUS, SIZE, SPACE } from "../theme/tokens";
+import { RADIUS, SPACE } from "../theme/tokens";
 import { useAnnouncement } from "./use-announcement";
 
 const BANNER_TONES = {
@@ -27,7 +26,6 @@ type BannerProps = {
   message?: string;
   /** Replaces the tone's icon. */
   icon?: IconComponent;
-  action?: { label: string; onPress(): void };
   onDismiss?(): void;
   style?: StyleProp<ViewStyle>;
 };
@@ -37,7 +35,6 @@ export function Banner({
   title,
   message,
   icon,
-  action,
   onDismiss,
   style,
 }: BannerProps): ReactElement {
@@ -49,35 +46,16 @@ export function Banner({
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[backgroundColor] }, style]}>
-      <Icon
-        size={22}
-        weight={icon ? "duotone" : "fill"}
-        color={colors[textColor]}
-        style={styles.icon}
-      />
-      <View style={styles.body}>
-        <View accessible role="alert">
-          <AppText variant="bodySmall" weight="semibold" color={textColor}>
-            {title}
+      <Icon size={22} weight={icon ? "duotone" : "fill"} color={colors[textColor]} />
+      <View accessible role="alert" style={styles.body}>
+        <AppText variant="bodySmall" weight="semibold" color={textColor}>
+          {title}
+        </AppText>
+        {message ? (
+          <AppText variant="label" weight="regular" color={textColor}>
+            {message}
           </AppText>
-          {message ? (
-            <AppText variant="label" weight="regular" color={textColor}>
-              {message}
-            </AppText>
-          ) : null}
-        </View>
-        {action && (
-          <ScalePressable onPress={() => action.onPress()} style={styles.actionButton}>
-            <AppText
-              variant="bodySmall"
-              weight="semibold"
-              color={textColor}
-              style={styles.actionLabel}
-            >
-              {action.label}
-            </AppText>
-          </ScalePressable>
-        )}
+        ) : null}
       </View>
       {onDismiss && (
         <IconButton
@@ -102,16 +80,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.md,
     borderRadius: RADIUS.card,
   },
-  icon: { flexShrink: 0 },
   body: { flexGrow: 1, flexShrink: 1 },
-  actionButton: {
-    alignSelf: "flex-start",
-    justifyContent: "center",
-    minWidth: SIZE.touchTarget,
-    minHeight: SIZE.touchTarget,
-    marginTop: -SPACE.xs,
-    marginBottom: -SPACE.sm,
-  },
-  actionLabel: { textDecorationLine: "underline" },
   dismissButton: { margin: -10 },
 });

@@ -5,7 +5,6 @@ import { ConfirmDialog } from "./confirm-dialog";
 const meta = {
   component: ConfirmDialog,
   args: {
-    isOpen: true,
     title: "Clear this total?",
     message: "Its 4 entries are also removed from the journal.",
     confirmLabel: "Clear",

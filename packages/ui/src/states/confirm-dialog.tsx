@@ -6,7 +6,6 @@ import { Dialog } from "../shell/dialog";
 import { SPACE } from "../theme/tokens";
 
 type ConfirmDialogProps = {
-  isOpen: boolean;
   title: string;
   message?: string;
   confirmLabel: string;

@@ -3,11 +3,10 @@ import { ProgressDialog } from "./progress-dialog";
 
 const meta = {
   component: ProgressDialog,
-  args: { isOpen: true, title: "Restoring your backup", message: "Keep Berapa open." },
+  args: { title: "Restoring your backup", progress: 0.6 },
 } satisfies Meta<typeof ProgressDialog>;
 
 export default meta;
 type Story = StoryObj<typeof meta>;
 
-export const Determinate: Story = { args: { progress: 0.6 } };
-export const Indeterminate: Story = {};
+export const Default: Story = {};

@@ -12,4 +12,4 @@ export default meta;
 type Story = StoryObj<typeof meta>;
 
 export const WithUndo: Story = { args: { onUndo: fn() } };
-export const AtTop: Story = { args: { position: "top" } };
+export const MessageOnly: Story = {};

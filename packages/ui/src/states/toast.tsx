@@ -16,14 +16,11 @@ export type ToastOptions = {
   message: string;
   /** Adds an Undo button. */
   onUndo?(): void;
-  /** "bottom", the default, is just above the tab bar. */
-  position?: "top" | "bottom";
 };
 
 export function Toast({
   message,
   onUndo,
-  position = "bottom",
   onHide,
 }: ToastOptions & { onHide(): void }): ReactElement {
   const styles = useStyles();
@@ -37,7 +34,7 @@ export function Toast({
     return () => clearTimeout(timerId);
   }, [onHide, durationMs]);
 
-  const offset = useSharedValue<number>(position === "top" ? -SPACE.md : SPACE.md);
+  const offset = useSharedValue<number>(SPACE.md);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, { duration: MOTION.transitionDurationMs })), [offset]);
 
@@ -46,12 +43,9 @@ export function Toast({
     onUndo?.();
   }
 
-  const positionStyle =
-    position === "top"
-      ? { top: insets.top + SPACE.sm }
-      : { bottom: insets.bottom + SIZE.tabBar + SPACE.cardGap };
+  const bottom = insets.bottom + SIZE.tabBar + SPACE.cardGap;
   return (
-    <View style={[styles.container, positionStyle]}>
+    <View style={[styles.container, { bottom }]}>
       <Animated.View role="status" style={[styles.toast, offsetStyle]}>
         <AppText variant="bodySmall" weight="medium" color="toastText" style={styles.message}>
           {message}

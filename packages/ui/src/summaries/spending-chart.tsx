@@ -65,7 +65,7 @@ export function SpendingChart({ summary, today }: SpendingChartProps): ReactElem
   );
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View
         accessible
         // On iOS, `role="slider"` does not set the adjustable trait.

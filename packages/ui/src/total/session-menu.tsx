@@ -64,5 +64,5 @@ export function SessionMenu({ billTotal, onSelect, onClose }: SessionMenuProps):
       onPress: () => onSelect("clear"),
     },
   ];
-  return <ActionMenu isOpen title={t("total.thisSession")} actions={actions} onClose={onClose} />;
+  return <ActionMenu title={t("total.thisSession")} actions={actions} onClose={onClose} />;
 }

@@ -40,7 +40,6 @@ export function SplitBillSheet({ totals, billTotal, onClose }: SplitBillSheetPro
 
   return (
     <Sheet
-      isOpen
       title={t("total.split.title")}
       subtitle={t("total.split.subtitle", { amount })}
       announcement={shareAnnouncements.join(". ")}

@@ -48,7 +48,6 @@ export function SurchargeSheet({
 
   return (
     <AmountSheet
-      isOpen
       title={t(`total.surcharge.${kind}.title`)}
       subtitle={t("total.surcharge.subtitle", {
         amount: formatAmountWithCode(billTotal.amount, currencyCode),

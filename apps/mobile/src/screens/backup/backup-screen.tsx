@@ -48,11 +48,7 @@ export function BackupScreen(): ReactElement {
         />
       )}
       {step.name === "running" && (
-        <ProgressDialog
-          isOpen
-          title={t(`backup.progress.${step.taskName}`)}
-          progress={step.progress}
-        />
+        <ProgressDialog title={t(`backup.progress.${step.taskName}`)} progress={step.progress} />
       )}
     </Screen>
   );

@@ -9,7 +9,6 @@ type CurrencyPickerSheetProps = Pick<
   "title" | "subtitle" | "selectedCurrency" | "onSelect" | "onClose"
 >;
 
-/** Open while it is mounted: `onSelect` and `onClose` must both unmount it. */
 export function CurrencyPickerSheet(pickerProps: CurrencyPickerSheetProps): ReactElement {
   const t = useTranslate();
   const { homeCurrency, recentCurrencies } = useSettings();

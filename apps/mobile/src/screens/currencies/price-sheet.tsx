@@ -22,7 +22,6 @@ type PriceSheetProps = {
   onClose(): void;
 };
 
-/** Open while it is mounted: `onSubmit` and `onClose` must both unmount it. */
 export function PriceSheet({
   initialCurrency,
   storedTerms,
@@ -59,7 +58,6 @@ export function PriceSheet({
   return (
     <>
       <AmountSheet
-        isOpen
         unit={currencyCode}
         fractionDigitCount={getMinorUnitCount(currencyCode)}
         headerTrailing={

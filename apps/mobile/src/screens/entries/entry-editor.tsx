@@ -22,7 +22,7 @@ import { useDeleteEntry } from "./use-delete-entry";
 
 type EntryEditorProps = { entry: Entry; onClose(): void };
 
-/** Open while it is mounted. It stays open when a save or a deletion is not completed. */
+/** Stays open when a save or a deletion is not completed. */
 export function EntryEditor({ entry, onClose }: EntryEditorProps): ReactElement {
   const t = useTranslate();
   const stores = useAppStores();

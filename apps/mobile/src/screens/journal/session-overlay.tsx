@@ -67,7 +67,6 @@ export function SessionOverlay({
     case "menu":
       return (
         <ActionMenu
-          isOpen
           title={session.name ?? t("journal.session.unnamed")}
           actions={actions}
           onClose={closeOverlay}
@@ -87,7 +86,6 @@ export function SessionOverlay({
     case "delete":
       return (
         <ConfirmDialog
-          isOpen
           title={t("journal.session.deleteTitle")}
           message={t("journal.session.deleteMessage", { count: entryCount })}
           confirmLabel={t("journal.session.delete")}

@@ -70,11 +70,7 @@ export function HomeCurrencyFlow({ onClose }: { onClose(): void }): ReactElement
       );
     case "recalculating":
       return (
-        <ProgressDialog
-          isOpen
-          title={t("settings.homeCurrency.progress")}
-          progress={step.progress}
-        />
+        <ProgressDialog title={t("settings.homeCurrency.progress")} progress={step.progress} />
       );
   }
 }

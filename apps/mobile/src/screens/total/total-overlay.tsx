@@ -100,7 +100,6 @@ function ClearSessionDialog({ entryCount, onClose }: ClearSessionDialogProps): R
 
   return (
     <ConfirmDialog
-      isOpen
       title={t("total.clear.title", { count: entryCount })}
       message={t("total.clear.message")}
       confirmLabel={t("total.clear.confirm")}
