@@ -4,7 +4,7 @@ export const scenarios: Scenario[] = [
   { state: "storage-read-failure", options: { devSettings: { storageBehavior: "readFails" } } },
   { state: "newer-format", options: { storageValues: { "berapa/format-version": "2" } } },
   {
-    state: "damaged-data",
+    state: "corrupt-data",
     options: { url: "/journal", storageValues: { "berapa/entries/2027-01/0": "[{" } },
   },
   {

@@ -22,7 +22,7 @@ async function openPreview(context: ScenarioContext): Promise<void> {
 export const scenarios: Scenario[] = [
   { state: "free", options },
   {
-    state: "damaged-data",
+    state: "corrupt-data",
     options: { ...options, storageValues: { [`${QUARANTINE_KEY_PREFIX}0`]: '[{"id":' } },
   },
   {

@@ -1,7 +1,7 @@
 import { useAppStores } from "@berapa/client/app/app-stores";
-import { acknowledgeDamagedData, useDamagedData } from "@berapa/client/storage/damaged-data";
+import { acknowledgeCorruptData, useCorruptData } from "@berapa/client/storage/corrupt-data";
 import type { StorageFailure } from "@berapa/client/storage/storage-status";
-import { DamagedDataDialog, SaveFailureDialog } from "@berapa/ui/recovery/recovery-dialogs";
+import { CorruptDataDialog, SaveFailureDialog } from "@berapa/ui/recovery/recovery-dialogs";
 import { ReadFailureView } from "@berapa/ui/recovery/recovery-views";
 import { Overlay } from "@berapa/ui/shell/overlay";
 import type { ReactNode } from "react";
@@ -9,7 +9,7 @@ import type { ReactNode } from "react";
 /** Shown above the current screen, which keeps its unsaved input. */
 export function StorageAlerts({ failure }: { failure: StorageFailure | null }): ReactNode {
   const stores = useAppStores();
-  const { isUnreported } = useDamagedData();
+  const { isUnreported } = useCorruptData();
 
   if (failure?.operation === "read") {
     return (
@@ -21,5 +21,5 @@ export function StorageAlerts({ failure }: { failure: StorageFailure | null }): 
   if (failure?.operation === "write") {
     return <SaveFailureDialog onRetry={failure.retry} onCancel={failure.cancel} />;
   }
-  return isUnreported && <DamagedDataDialog onClose={() => acknowledgeDamagedData(stores)} />;
+  return isUnreported && <CorruptDataDialog onClose={() => acknowledgeCorruptData(stores)} />;
 }

@@ -59,7 +59,7 @@ export function createDatabase(buffer: WriteBuffer, statusStore: StorageStatusSt
   function quarantineValue(key: string, value: string): void {
     const index = buffer.listKeys(QUARANTINE_KEY_PREFIX).length;
     writeInBackground([{ key: `${QUARANTINE_KEY_PREFIX}${index}/${key}`, value }]);
-    statusStore.setState({ hasUnreportedDamage: true });
+    statusStore.setState({ hasUnreportedCorruption: true });
   }
 
   return {

@@ -8,7 +8,7 @@ export type StorageFailure =
 type StorageStatus = {
   failure: StorageFailure | null;
   /** True from the moment a value is quarantined until the user has been told. */
-  hasUnreportedDamage: boolean;
+  hasUnreportedCorruption: boolean;
 };
 
 export type StorageStatusStore = StoreApi<StorageStatus>;
@@ -16,7 +16,7 @@ export type StorageStatusStore = StoreApi<StorageStatus>;
 export class WriteCancelledError extends Error {}
 
 export function createStorageStatusStore(): StorageStatusStore {
-  return createStore<StorageStatus>(() => ({ failure: null, hasUnreportedDamage: false }));
+  return createStore<StorageStatus>(() => ({ failure: null, hasUnreportedCorruption: false }));
 }
 
 function waitForRetry(

@@ -10,6 +10,11 @@ export function getCurrencyName(currencyCode: string, languageCode: LanguageCode
   return CURRENCY_NAMES.get(currencyCode)?.[languageCode] ?? currencyCode;
 }
 
+/** "Thai baht · THB" */
+export function getCurrencyLabel(currencyCode: string, languageCode: LanguageCode): string {
+  return `${getCurrencyName(currencyCode, languageCode)} · ${currencyCode}`;
+}
+
 /** The standard name, then its alternatives: "Türkiye", "Turkey". */
 export function getRegionNames(regionCode: string, languageCode: LanguageCode): readonly string[] {
   return REGION_NAMES.get(regionCode)?.[languageCode] ?? [];

@@ -1,4 +1,5 @@
-import type { ConversionTerms } from "./conversion-terms";
+import type { RateSet } from "../rates/rate-set";
+import { type ConversionTerms, createMarketTerms } from "./conversion-terms";
 import { getExchangeRatio } from "./convert-amount";
 
 const DISPLAY_RATE_DECIMAL_PLACES = 6;
@@ -24,4 +25,12 @@ export function getDisplayRate(terms: ConversionTerms): DisplayRate | null {
     quoteCurrency: quote.currencyCode,
     rate: rate.toFixed(),
   };
+}
+
+export function getMarketDisplayRate(
+  sourceCurrency: string,
+  homeCurrency: string,
+  rateSet: RateSet | null,
+): DisplayRate | null {
+  return getDisplayRate(createMarketTerms(sourceCurrency, homeCurrency, rateSet));
 }

@@ -6,12 +6,12 @@ const meta = {
   component: BackupOptions,
   args: {
     isPro: false,
-    damagedValueCount: 0,
+    corruptValueCount: 0,
     onExportBackup: fn(),
     onRestore: fn(),
     onExportCsv: fn(),
     onUnlockHistory: fn(),
-    onExportDamagedData: fn(),
+    onExportCorruptData: fn(),
   },
 } satisfies Meta<typeof BackupOptions>;
 
@@ -20,4 +20,4 @@ type Story = StoryObj<typeof meta>;
 
 export const Free: Story = {};
 export const Pro: Story = { args: { isPro: true } };
-export const DamagedData: Story = { args: { damagedValueCount: 2 } };
+export const CorruptData: Story = { args: { corruptValueCount: 2 } };

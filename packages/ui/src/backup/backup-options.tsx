@@ -12,22 +12,22 @@ import { SettingsSection } from "../settings/settings-section";
 
 type BackupOptionsProps = {
   isPro: boolean;
-  damagedValueCount: number;
+  corruptValueCount: number;
   onExportBackup(): void;
   onRestore(): void;
   onExportCsv(): void;
   onUnlockHistory(): void;
-  onExportDamagedData(): void;
+  onExportCorruptData(): void;
 };
 
 export function BackupOptions({
   isPro,
-  damagedValueCount,
+  corruptValueCount,
   onExportBackup,
   onRestore,
   onExportCsv,
   onUnlockHistory,
-  onExportDamagedData,
+  onExportCorruptData,
 }: BackupOptionsProps): ReactElement {
   const t = useTranslate();
   return (
@@ -66,15 +66,15 @@ export function BackupOptions({
           )}
         </ListGroup>
       </SettingsSection>
-      {damagedValueCount > 0 && (
-        <SettingsSection title={t("backup.damagedSection")}>
+      {corruptValueCount > 0 && (
+        <SettingsSection title={t("backup.corruptSection")}>
           <ListGroup>
             <ListRow
               icon={WarningIcon}
               tone="warning"
-              title={t("backup.damaged.title")}
-              subtitle={t("backup.damaged.subtitle", { count: damagedValueCount })}
-              onPress={onExportDamagedData}
+              title={t("backup.corrupt.title")}
+              subtitle={t("backup.corrupt.subtitle", { count: corruptValueCount })}
+              onPress={onExportCorruptData}
             />
           </ListGroup>
         </SettingsSection>

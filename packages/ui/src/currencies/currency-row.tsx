@@ -1,7 +1,6 @@
 import { getCurrencyName } from "@berapa/core/currencies/currency-names";
 import { getCurrencySymbol } from "@berapa/core/currencies/currency-table";
-import { createMarketTerms } from "@berapa/core/money/conversion-terms";
-import { getDisplayRate } from "@berapa/core/money/display-rate";
+import { getMarketDisplayRate } from "@berapa/core/money/display-rate";
 import type { RateSet } from "@berapa/core/rates/rate-set";
 import type { ReactElement } from "react";
 import { useLocale } from "../i18n/locale";
@@ -34,7 +33,7 @@ export function CurrencyRow({
   const symbol = getCurrencySymbol(currencyCode);
 
   function formatSubtitle(): string {
-    const displayRate = getDisplayRate(createMarketTerms(currencyCode, homeCurrency, rateSet));
+    const displayRate = getMarketDisplayRate(currencyCode, homeCurrency, rateSet);
     if (displayRate === null) {
       return currencyCode;
     }

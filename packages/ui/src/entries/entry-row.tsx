@@ -8,7 +8,7 @@ import { AppText } from "../primitives/app-text";
 import { RowLayout } from "../primitives/row-layout";
 import { CategoryTile } from "./category-tile";
 
-export type EntryRowData = Pick<
+type EntryRowData = Pick<
   Entry,
   | "category"
   | "note"

@@ -4,7 +4,7 @@ import { useFormatters } from "../i18n/use-formatters";
 import { useTranslate } from "../i18n/use-translate";
 
 /** Each label includes the year when it is not the year of `today`. */
-export type DateLabels = {
+type DateLabels = {
   /** "Today", "Yesterday" or "Wed 30 December" */
   getDayHeading(date: string): string;
   /** "Today", "Yesterday" or "30 Dec" */

@@ -1,5 +1,5 @@
 import type { LanguageCode } from "@berapa/core/settings/language";
-import { createContext, useContext } from "react";
+import { createContext, use } from "react";
 
 /** The language is the app's setting; the other fields follow the device region. */
 export type Locale = {
@@ -19,5 +19,5 @@ export const DEFAULT_LOCALE: Locale = {
 export const LocaleContext = createContext<Locale>(DEFAULT_LOCALE);
 
 export function useLocale(): Locale {
-  return useContext(LocaleContext);
+  return use(LocaleContext);
 }

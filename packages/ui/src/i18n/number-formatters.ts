@@ -20,6 +20,8 @@ export type NumberFormatters = {
   formatPercent(percent: DecimalValue): string;
 };
 
+export const NO_BREAK_SPACE = "\u00a0";
+
 const THOUSANDS_BOUNDARY = /\B(?=(\d{3})+$)/g;
 const RATE_SIGNIFICANT_DIGIT_COUNT = 5;
 const MIN_RATE_FRACTION_DIGIT_COUNT = 2;
@@ -40,7 +42,7 @@ export function createNumberFormatters(locale: Locale): NumberFormatters {
   }
 
   function formatAmountWithCode(amount: DecimalValue, currencyCode: string): string {
-    return `${formatAmount(amount, currencyCode)}\u00a0${currencyCode}`;
+    return `${formatAmount(amount, currencyCode)}${NO_BREAK_SPACE}${currencyCode}`;
   }
 
   function formatRate(rate: DecimalValue): string {

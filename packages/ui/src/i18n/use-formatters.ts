@@ -3,7 +3,7 @@ import { createDateFormatters, type DateFormatters } from "./date-formatters";
 import { useLocale } from "./locale";
 import { createNumberFormatters, type NumberFormatters } from "./number-formatters";
 
-export type Formatters = NumberFormatters & DateFormatters;
+type Formatters = NumberFormatters & DateFormatters;
 
 export function useFormatters(): Formatters {
   const locale = useLocale();

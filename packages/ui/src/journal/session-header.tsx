@@ -1,7 +1,5 @@
 import type { JournalSession } from "@berapa/core/journal/journal-session";
-import { DotsThreeIcon } from "phosphor-react-native/src/icons/DotsThree";
 import type { ReactElement } from "react";
-import { useTranslate } from "../i18n/use-translate";
 import { ScreenHeader } from "../shell/screen-header";
 import { useSessionLabels } from "./use-session-labels";
 
@@ -15,17 +13,8 @@ type SessionHeaderProps = {
 export function SessionHeader({
   journalSession,
   today,
-  onBack,
-  onOpenMenu,
+  ...handlers
 }: SessionHeaderProps): ReactElement {
-  const t = useTranslate();
   const labels = useSessionLabels(journalSession, today);
-  const menuButton = { icon: DotsThreeIcon, iconSize: 26, label: t("common.moreActions") };
-  return (
-    <ScreenHeader
-      {...labels}
-      action={onOpenMenu && { ...menuButton, iconWeight: "bold", onPress: onOpenMenu }}
-      onBack={onBack}
-    />
-  );
+  return <ScreenHeader {...labels} {...handlers} />;
 }

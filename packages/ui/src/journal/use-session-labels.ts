@@ -1,8 +1,7 @@
 import type { JournalSession } from "@berapa/core/journal/journal-session";
 import { useDateLabels } from "../entries/use-date-labels";
+import { NO_BREAK_SPACE } from "../i18n/number-formatters";
 import { useTranslate } from "../i18n/use-translate";
-
-const NO_BREAK_SPACE = "\u00a0";
 
 type SessionLabels = { title: string; subtitle: string };
 

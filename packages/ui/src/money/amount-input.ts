@@ -16,7 +16,7 @@ export type KeypadKey =
   | "backspace"
   | "clear";
 
-export type AmountConstraints = { fractionDigitCount: number; maxAmount: string };
+type AmountConstraints = { fractionDigitCount: number; maxAmount: string };
 
 /**
  * Returns the next input text, or `inputText` when `key` would violate `constraints`. Input text has

@@ -1,4 +1,4 @@
-import { getCurrencyName } from "@berapa/core/currencies/currency-names";
+import { getCurrencyLabel } from "@berapa/core/currencies/currency-names";
 import type { RateSet } from "@berapa/core/rates/rate-set";
 import { HouseIcon } from "phosphor-react-native/src/icons/House";
 import { TagIcon } from "phosphor-react-native/src/icons/Tag";
@@ -39,10 +39,6 @@ export function CurrenciesStep({
   const { languageCode } = useLocale();
   const isShortScreen = useIsShortScreen();
 
-  function formatCurrency(currencyCode: string): string {
-    return `${getCurrencyName(currencyCode, languageCode)} · ${currencyCode}`;
-  }
-
   return (
     <OnboardingStep
       stepNumber={1}
@@ -64,13 +60,13 @@ export function CurrenciesStep({
       <ListGroup>
         <ListRow
           icon={HouseIcon}
-          title={formatCurrency(homeCurrency)}
+          title={getCurrencyLabel(homeCurrency, languageCode)}
           subtitle={t("onboarding.currencies.home")}
           onPress={onHomeCurrencyPress}
         />
         <ListRow
           icon={TagIcon}
-          title={formatCurrency(sourceCurrency)}
+          title={getCurrencyLabel(sourceCurrency, languageCode)}
           subtitle={t("onboarding.currencies.source")}
           onPress={onSourceCurrencyPress}
         />

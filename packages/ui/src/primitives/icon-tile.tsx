@@ -8,7 +8,7 @@ import { AppText } from "./app-text";
 
 const ICON_SIZES = { small: 19, medium: 26, large: 44 };
 
-export type IconTileProps = {
+type IconTileProps = {
   icon?: IconComponent;
   /** Up to three characters shown instead of an icon, such as a currency symbol. */
   text?: string;

@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
-import { type ReactElement, type ReactNode, useContext, useLayoutEffect, useState } from "react";
+import { type ReactElement, type ReactNode, use, useLayoutEffect, useState } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
 import { IsInSheetContext } from "../shell/is-in-sheet-context";
 import { createThemedStyles } from "../theme/create-themed-styles";
@@ -28,7 +28,7 @@ export function InputBox({
   const { fontFamily, fontSize } = getFontStyle("body", useScript(value));
   const [isFocused, setIsFocused] = useState(false);
   // A sheet moves above the keyboard only for its own input component.
-  const Input = useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput;
+  const Input = use(IsInSheetContext) ? BottomSheetTextInput : TextInput;
 
   // In an overlay `value` arrives one render late, which would reset the native text and cursor.
   const [displayedText, setDisplayedText] = useState(value);

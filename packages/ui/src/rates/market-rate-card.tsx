@@ -1,5 +1,4 @@
-import { createMarketTerms } from "@berapa/core/money/conversion-terms";
-import { getDisplayRate } from "@berapa/core/money/display-rate";
+import { getMarketDisplayRate } from "@berapa/core/money/display-rate";
 import type { RateAge } from "@berapa/core/rates/rate-age";
 import type { RateSet } from "@berapa/core/rates/rate-set";
 import { ArrowsClockwiseIcon } from "phosphor-react-native/src/icons/ArrowsClockwise";
@@ -62,7 +61,7 @@ export function MarketRateCard({
 function MarketRate({ sourceCurrency, homeCurrency, rateSet }: MarketRateProps): ReactElement {
   const t = useTranslate();
   const { formatExchangeRate } = useFormatters();
-  const displayRate = getDisplayRate(createMarketTerms(sourceCurrency, homeCurrency, rateSet));
+  const displayRate = getMarketDisplayRate(sourceCurrency, homeCurrency, rateSet);
 
   function describeMissingRate(): string {
     if (rateSet === null) {

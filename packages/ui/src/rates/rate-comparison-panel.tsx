@@ -1,5 +1,4 @@
-import { createMarketTerms } from "@berapa/core/money/conversion-terms";
-import { type DisplayRate, getDisplayRate } from "@berapa/core/money/display-rate";
+import { type DisplayRate, getMarketDisplayRate } from "@berapa/core/money/display-rate";
 import { compareCustomRate, getCustomDisplayRate } from "@berapa/core/rates/compare-custom-rate";
 import type { RateSet } from "@berapa/core/rates/rate-set";
 import type { ReactElement } from "react";
@@ -32,7 +31,7 @@ export function RateComparisonPanel({
   const comparison = customRate && compareCustomRate(receivedCurrency, customRate, rateSet);
   const comparisonText = useComparisonText(comparison);
   const isImplausible = comparison?.status === "implausible";
-  const marketTerms = createMarketTerms(receivedCurrency, form.paid.currencyCode, rateSet);
+  const marketRate = getMarketDisplayRate(receivedCurrency, form.paid.currencyCode, rateSet);
   return (
     <View style={styles.panel}>
       <View style={styles.columns}>
@@ -41,7 +40,7 @@ export function RateComparisonPanel({
           displayRate={customRate && getCustomDisplayRate(receivedCurrency, customRate)}
           color={isImplausible ? "warningText" : "textPrimary"}
         />
-        <LabelledRate label={t("rates.market.title")} displayRate={getDisplayRate(marketTerms)} />
+        <LabelledRate label={t("rates.market.title")} displayRate={marketRate} />
       </View>
       {formError === null ? (
         <AppText

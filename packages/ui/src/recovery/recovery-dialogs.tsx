@@ -1,10 +1,7 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 import { useTranslate } from "../i18n/use-translate";
-import { Button } from "../primitives/button";
-import { Dialog } from "../shell/dialog";
 import { ConfirmDialog } from "../states/confirm-dialog";
-import { SPACE } from "../theme/tokens";
+import { MessageDialog } from "../states/message-dialog";
 
 type SaveFailureDialogProps = { onRetry(): void; onCancel(): void };
 
@@ -21,17 +18,14 @@ export function SaveFailureDialog({ onRetry, onCancel }: SaveFailureDialogProps)
   );
 }
 
-export function DamagedDataDialog({ onClose }: { onClose(): void }): ReactElement {
+export function CorruptDataDialog({ onClose }: { onClose(): void }): ReactElement {
   const t = useTranslate();
   return (
-    <Dialog
-      title={t("recovery.damagedData.title")}
-      message={t("recovery.damagedData.message")}
+    <MessageDialog
+      title={t("recovery.corruptData.title")}
+      message={t("recovery.corruptData.message")}
+      closeLabel={t("common.continue")}
       onClose={onClose}
-    >
-      <Button label={t("common.continue")} onPress={onClose} style={styles.action} />
-    </Dialog>
+    />
   );
 }
-
-const styles = StyleSheet.create({ action: { marginTop: SPACE.md } });

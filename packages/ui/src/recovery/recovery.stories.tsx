@@ -1,6 +1,6 @@
 import type { Meta, StoryObj } from "@storybook/react-native-web-vite";
 import { fn } from "storybook/test";
-import { DamagedDataDialog, SaveFailureDialog } from "./recovery-dialogs";
+import { CorruptDataDialog, SaveFailureDialog } from "./recovery-dialogs";
 import {
   NewerFormatView,
   ReadFailureView,
@@ -17,4 +17,4 @@ export const UnknownRoute: StoryObj = { render: () => <UnknownRouteView onOpenSc
 export const SaveFailure: StoryObj = {
   render: () => <SaveFailureDialog onRetry={fn()} onCancel={fn()} />,
 };
-export const DamagedData: StoryObj = { render: () => <DamagedDataDialog onClose={fn()} /> };
+export const CorruptData: StoryObj = { render: () => <CorruptDataDialog onClose={fn()} /> };

@@ -5,6 +5,7 @@ import { CreditCardIcon } from "phosphor-react-native/src/icons/CreditCard";
 import { HandCoinsIcon } from "phosphor-react-native/src/icons/HandCoins";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { NO_BREAK_SPACE } from "../i18n/number-formatters";
 import { useFormatters } from "../i18n/use-formatters";
 import { useTranslate } from "../i18n/use-translate";
 import { AppText } from "../primitives/app-text";
@@ -12,8 +13,6 @@ import { Badge } from "../primitives/badge";
 import { Divider } from "../primitives/divider";
 import { SPACE } from "../theme/tokens";
 import { StaleRateBadge } from "./stale-rate-badge";
-
-const NO_BREAK_SPACE = "\u00a0";
 
 type RateDetailsProps = { terms: ConversionTerms; rateAge: RateAge | null };
 

@@ -14,8 +14,8 @@ import { ButtonRow } from "../primitives/button-row";
 import { Stepper } from "../primitives/stepper";
 import { Sheet } from "../shell/sheet";
 import { Banner } from "../states/banner";
-import { BudgetPreview } from "./budget-preview";
 import { ConversionCard } from "./conversion-card";
+import { LimitPreview } from "./limit-preview";
 import { PriceHeader } from "./price-header";
 import { ThousandsSuggestion } from "./thousands-suggestion";
 
@@ -61,7 +61,7 @@ export function ResultSheet({
   const footer = (
     <>
       {dailyLimit !== null && homeAmount !== null && (
-        <BudgetPreview dailyLimit={dailyLimit} homeAmount={homeAmount} />
+        <LimitPreview dailyLimit={dailyLimit} homeAmount={homeAmount} />
       )}
       {saveStatus === "failed" && <Banner tone="error" title={t("result.notSaved")} />}
       <ButtonRow

@@ -1,7 +1,6 @@
 import { PERIODS } from "@berapa/core/calendar/local-date";
 import { convertLimits, LIMIT_SETTING_KEYS, type LimitSettings } from "@berapa/core/limits/limits";
-import { createMarketTerms } from "@berapa/core/money/conversion-terms";
-import { getDisplayRate } from "@berapa/core/money/display-rate";
+import { getMarketDisplayRate } from "@berapa/core/money/display-rate";
 import type { RateSet } from "@berapa/core/rates/rate-set";
 import type { ReactElement } from "react";
 import { useFormatters } from "../i18n/use-formatters";
@@ -35,7 +34,7 @@ export function HomeCurrencySheet({
   const t = useTranslate();
   const { formatAmountWithCode, formatExchangeRate } = useFormatters();
   const previousCurrency = settings.homeCurrency;
-  const displayRate = getDisplayRate(createMarketTerms(previousCurrency, currencyCode, rateSet));
+  const displayRate = getMarketDisplayRate(previousCurrency, currencyCode, rateSet);
   const nextLimits = convertLimits(settings, currencyCode, rateSet);
 
   const limitRows = PERIODS.flatMap((period) => {

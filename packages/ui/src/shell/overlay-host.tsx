@@ -2,8 +2,8 @@ import {
   createContext,
   type ReactElement,
   type ReactNode,
+  use,
   useCallback,
-  useContext,
   useMemo,
   useState,
 } from "react";
@@ -21,7 +21,7 @@ type OverlayRegistry = {
 const OverlayRegistryContext = createContext<OverlayRegistry | null>(null);
 
 export function useOverlayRegistry(): OverlayRegistry {
-  const registry = useContext(OverlayRegistryContext);
+  const registry = use(OverlayRegistryContext);
   if (registry === null) {
     throw new Error("useOverlayRegistry requires an OverlayHost ancestor");
   }

@@ -1,4 +1,4 @@
-import { createContext, type ReactElement, type ReactNode, useContext, useEffect } from "react";
+import { createContext, type ReactElement, type ReactNode, use, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { type SharedValue, useSharedValue, withTiming } from "react-native-reanimated";
 import { MOTION } from "../theme/tokens";
@@ -7,7 +7,7 @@ const IsOverlayOpenContext = createContext(false);
 
 /** False while the enclosing overlay animates out. */
 export function useIsOverlayOpen(): boolean {
-  return useContext(IsOverlayOpenContext);
+  return use(IsOverlayOpenContext);
 }
 
 /** Animates from 0 to 1 when the enclosing overlay opens, and back when it closes. */

@@ -1,4 +1,5 @@
 import { CaretLeftIcon } from "phosphor-react-native/src/icons/CaretLeft";
+import { DotsThreeIcon } from "phosphor-react-native/src/icons/DotsThree";
 import { XIcon } from "phosphor-react-native/src/icons/X";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -14,6 +15,7 @@ type ScreenHeaderProps = {
   action?: IconButtonProps;
   trailing?: ReactNode;
   onBack?(): void;
+  onOpenMenu?(): void;
   onClose?(): void;
 };
 
@@ -23,6 +25,7 @@ export function ScreenHeader({
   action,
   trailing,
   onBack,
+  onOpenMenu,
   onClose,
 }: ScreenHeaderProps): ReactElement {
   const t = useTranslate();
@@ -54,6 +57,16 @@ export function ScreenHeader({
         </View>
         {trailing}
         {action && <IconButton style={styles.trailingButton} {...action} />}
+        {onOpenMenu && (
+          <IconButton
+            icon={DotsThreeIcon}
+            iconSize={26}
+            iconWeight="bold"
+            label={t("common.moreActions")}
+            onPress={onOpenMenu}
+            style={styles.trailingButton}
+          />
+        )}
         {onClose && (
           <IconButton
             icon={XIcon}

@@ -1,11 +1,4 @@
-import {
-  createContext,
-  type ReactElement,
-  type ReactNode,
-  useContext,
-  useMemo,
-  useState,
-} from "react";
+import { createContext, type ReactElement, type ReactNode, use, useMemo, useState } from "react";
 import { Toast, type ToastOptions } from "./toast";
 
 type ToastControls = {
@@ -17,7 +10,7 @@ type ToastControls = {
 const ToastContext = createContext<ToastControls | null>(null);
 
 export function useToast(): ToastControls {
-  const controls = useContext(ToastContext);
+  const controls = use(ToastContext);
   if (controls === null) {
     throw new Error("useToast requires a ToastProvider ancestor");
   }

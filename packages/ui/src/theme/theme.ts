@@ -1,4 +1,4 @@
-import { createContext, useContext } from "react";
+import { createContext, use } from "react";
 import {
   type CategoryColors,
   type ColorPair,
@@ -41,5 +41,5 @@ export const THEMES: Record<ColorScheme, Theme> = {
 export const ThemeContext = createContext<Theme>(THEMES.light);
 
 export function useTheme(): Theme {
-  return useContext(ThemeContext);
+  return use(ThemeContext);
 }

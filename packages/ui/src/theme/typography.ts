@@ -33,7 +33,7 @@ const TEXT_VARIANTS = {
 } satisfies Record<string, { fontSize: number; lineHeight: number; weight: FontWeight }>;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
-export type FontStyle = { fontFamily: FontFamily; fontSize: number; lineHeight: number };
+type FontStyle = { fontFamily: FontFamily; fontSize: number; lineHeight: number };
 
 /** Ascent plus descent of Plex Sans Thai, in em. A shorter line clips stacked tone marks. */
 const THAI_LINE_HEIGHT_RATIO = 1.65;

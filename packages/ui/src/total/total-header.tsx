@@ -1,5 +1,4 @@
 import type { Entry } from "@berapa/core/entries/entry";
-import { DotsThreeIcon } from "phosphor-react-native/src/icons/DotsThree";
 import type { ReactElement } from "react";
 import { useFormatters } from "../i18n/use-formatters";
 import { useTranslate } from "../i18n/use-translate";
@@ -31,13 +30,7 @@ export function TotalHeader({
     <ScreenHeader
       title={title}
       subtitle={`${t("total.started", { start })} · ${t("common.entryCount", { count: entryCount })}`}
-      action={{
-        icon: DotsThreeIcon,
-        iconSize: 26,
-        iconWeight: "bold",
-        label: t("common.moreActions"),
-        onPress: onOpenMenu,
-      }}
+      onOpenMenu={onOpenMenu}
     />
   );
 }

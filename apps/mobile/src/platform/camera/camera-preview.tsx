@@ -12,9 +12,15 @@ const PICTURE_SIZE = "1920x1080";
  */
 const MAX_ZOOM = Platform.OS === "ios" ? 0.3 : 0.5;
 
-type Props = CameraPreviewProps & { cameraRef: Ref<CameraView> };
+type DevicePreviewProps = CameraPreviewProps & { cameraRef: Ref<CameraView> };
 
-export function CameraPreview({ cameraRef, isTorchOn, zoom, onReady, onError }: Props): ReactNode {
+export function CameraPreview({
+  cameraRef,
+  isTorchOn,
+  zoom,
+  onReady,
+  onError,
+}: DevicePreviewProps): ReactNode {
   function handleMountError({ message }: CameraMountError): void {
     onError(new Error(message));
   }

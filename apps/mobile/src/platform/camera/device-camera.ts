@@ -7,7 +7,7 @@ import { CameraPreview } from "./camera-preview";
 
 const JPEG_QUALITY = 0.9;
 
-export type ConsumePicture = (pictureUri: string, geometry: CaptureGeometry) => Promise<Frame>;
+type ConsumePicture = (pictureUri: string, geometry: CaptureGeometry) => Promise<Frame>;
 
 export function createDeviceCamera(consumePicture: ConsumePicture): Camera {
   const cameraRef = createRef<CameraView>();

@@ -1,5 +1,5 @@
 import { useIsPro } from "@berapa/client/billing/entitlement-status";
-import { useDamagedData } from "@berapa/client/storage/damaged-data";
+import { useCorruptData } from "@berapa/client/storage/corrupt-data";
 import { BackupBanner } from "@berapa/ui/backup/backup-banner";
 import { BackupOptions } from "@berapa/ui/backup/backup-options";
 import { useTranslate } from "@berapa/ui/i18n/use-translate";
@@ -15,7 +15,7 @@ export function BackupScreen(): ReactElement {
   const router = useRouter();
   const t = useTranslate();
   const isPro = useIsPro();
-  const damagedData = useDamagedData();
+  const corruptData = useCorruptData();
   const flow = useBackupFlow();
   const { step } = flow;
   const outcome = step.name === "idle" ? step.outcome : null;
@@ -33,12 +33,12 @@ export function BackupScreen(): ReactElement {
     >
       <BackupOptions
         isPro={isPro}
-        damagedValueCount={damagedData.valueCount}
+        corruptValueCount={corruptData.valueCount}
         onExportBackup={flow.exportBackup}
         onRestore={flow.selectBackup}
         onExportCsv={flow.exportCsv}
         onUnlockHistory={() => router.navigate("/paywall?reason=history")}
-        onExportDamagedData={flow.exportDamagedData}
+        onExportCorruptData={flow.exportCorruptData}
       />
       {step.name === "previewing" && (
         <RestorePreview

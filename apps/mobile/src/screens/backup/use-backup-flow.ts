@@ -7,25 +7,25 @@ import {
   restoreBackup,
 } from "@berapa/client/backup/restore-backup";
 import { logError } from "@berapa/client/diagnostics/log-error";
-import { shareDamagedData } from "@berapa/client/storage/damaged-data";
+import { shareCorruptData } from "@berapa/client/storage/corrupt-data";
 import type { ProgressListener } from "@berapa/client/time/time-slicing";
 import type { BackupOutcome } from "@berapa/ui/backup/backup-banner";
 import { useState } from "react";
 
 type TaskName = "exporting" | "validating" | "restoring";
 
-export type BackupStep =
+type BackupStep =
   | { name: "idle"; outcome: BackupOutcome | null }
   /** The system's share sheet or file picker is open. */
   | { name: "awaitingSystemSheet" }
   | { name: "running"; taskName: TaskName; progress: number }
   | { name: "previewing"; plan: RestorePlan };
 
-export type BackupFlow = {
+type BackupFlow = {
   step: BackupStep;
   exportBackup(): void;
   exportCsv(): void;
-  exportDamagedData(): void;
+  exportCorruptData(): void;
   selectBackup(): void;
   confirmRestore(plan: RestorePlan): void;
   resetFlow(): void;
@@ -94,7 +94,7 @@ export function useBackupFlow(): BackupFlow {
 
   async function shareQuarantinedValues(): Promise<BackupStep> {
     setStep({ name: "awaitingSystemSheet" });
-    await shareDamagedData(stores);
+    await shareCorruptData(stores);
     return createIdleStep();
   }
 
@@ -124,7 +124,7 @@ export function useBackupFlow(): BackupFlow {
     step,
     exportBackup: () => runTask(shareBackup, SHARE_FAILURE),
     exportCsv: () => runTask(shareCsv, SHARE_FAILURE),
-    exportDamagedData: () => runTask(shareQuarantinedValues, SHARE_FAILURE),
+    exportCorruptData: () => runTask(shareQuarantinedValues, SHARE_FAILURE),
     selectBackup: () => runTask(previewPickedFile, PICK_FAILURE),
     confirmRestore: (plan) => runTask(() => applyPlan(plan), RESTORE_FAILURE),
     resetFlow: () => setStep(createIdleStep()),

@@ -10,7 +10,7 @@ import { useState } from "react";
 
 type RequestName = "purchase" | "restore" | "manage";
 
-export type BillingRequests = {
+type BillingRequests = {
   pendingRequest: RequestName | null;
   notice: BillingNotice | null;
   requestPurchase(planId: PlanId): void;

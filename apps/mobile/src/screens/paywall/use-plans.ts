@@ -3,7 +3,7 @@ import type { Plan } from "@berapa/client/billing/billing";
 import { type BillingResult, loadPlans } from "@berapa/client/billing/billing-actions";
 import { useEffect, useState } from "react";
 
-export type PlansState = BillingResult<Plan[]> | { status: "loading" };
+type PlansState = BillingResult<Plan[]> | { status: "loading" };
 
 /** Loads the plans on mount, on `reloadPlans`, and when an offline phone reconnects. */
 export function usePlans(): { plansState: PlansState; reloadPlans(): void } {

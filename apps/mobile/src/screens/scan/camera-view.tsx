@@ -18,7 +18,7 @@ import type { ReactElement, ReactNode } from "react";
 import { ScanBanners } from "./scan-banners";
 
 type CameraViewProps = {
-  session: CameraSession;
+  cameraSession: CameraSession;
   /** Replaces the hint under the framing box. */
   feedbackPill: ReactNode;
   isRejected: boolean;
@@ -31,11 +31,11 @@ type CameraViewProps = {
 };
 
 function openPaywall(): void {
-  router.navigate({ pathname: "/paywall", params: { reason: "quota" } });
+  router.navigate("/paywall?reason=quota");
 }
 
 export function CameraView({
-  session,
+  cameraSession,
   feedbackPill,
   isRejected,
   hasOpenSheet,
@@ -48,14 +48,14 @@ export function CameraView({
   const { sourceCurrency, homeCurrency } = useSettings();
   const { todayTotals, limits } = useSpending();
   const remainingScanCount = useRemainingScanCount();
-  const { isReading, scanPrice } = usePriceScanner(session.isRunning && !hasOpenSheet);
-  const controls = useCameraControls(session.isRunning);
+  const { isReading, scanPrice } = usePriceScanner(cameraSession.isRunning && !hasOpenSheet);
+  const controls = useCameraControls(cameraSession.isRunning);
 
   function getShutterStatus(): ShutterStatus {
     if (remainingScanCount === 0) {
       return "quotaUsed";
     }
-    if (!session.isReady) {
+    if (!cameraSession.isReady) {
       return "starting";
     }
     return isReading ? "reading" : "ready";
@@ -75,12 +75,12 @@ export function CameraView({
   return (
     <Viewfinder
       preview={
-        session.isRunning && (
+        cameraSession.isRunning && (
           <Preview
             isTorchOn={controls.isTorchOn}
             zoom={controls.zoom}
-            onReady={session.handlePreviewReady}
-            onError={session.handlePreviewError}
+            onReady={cameraSession.handlePreviewReady}
+            onError={cameraSession.handlePreviewError}
           />
         )
       }

@@ -1,17 +1,14 @@
 import { useAppStores } from "@berapa/client/app/app-stores";
 import { logError } from "@berapa/client/diagnostics/log-error";
 import { addEntry } from "@berapa/client/journal/entry-actions";
+import { getAddedEntryHaptic } from "@berapa/client/limits/added-entry-haptic";
 import { useSpending } from "@berapa/client/limits/spending";
 import { useConversionContext } from "@berapa/client/rates/conversion-context";
 import { useRateAge } from "@berapa/client/rates/rate-cache";
 import { useSettings } from "@berapa/client/settings/use-settings";
 import type { Entry } from "@berapa/core/entries/entry";
 import { createEntryDraft, type PriceDraft } from "@berapa/core/entries/price-draft";
-import {
-  findDailyLimit,
-  isLimitCrossed,
-  type LimitProgress,
-} from "@berapa/core/limits/limit-progress";
+import { findDailyLimit, type LimitProgress } from "@berapa/core/limits/limit-progress";
 import { createConversionTerms } from "@berapa/core/money/conversion-terms";
 import type { Money } from "@berapa/core/money/money";
 import { useTranslate } from "@berapa/ui/i18n/use-translate";
@@ -55,8 +52,7 @@ export function ResultEditor({
       setSaveState({ status: "failed" });
       return;
     }
-    const hasCrossedLimit = entry.homeAmount !== null && isLimitCrossed(limits, entry.homeAmount);
-    stores.services.haptics.playFeedback(hasCrossedLimit ? "limitCrossed" : "entryAdded");
+    stores.services.haptics.playFeedback(getAddedEntryHaptic(entry, limits));
     onAdded(entry);
   }
 

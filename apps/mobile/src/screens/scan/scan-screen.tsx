@@ -30,7 +30,7 @@ export function ScanScreen(): ReactElement {
   const stores = useAppStores();
   const { sourceCurrency } = useSettings();
   const isFocused = useIsFocused();
-  const session = useCameraSession(isFocused);
+  const cameraSession = useCameraSession(isFocused);
   const { feedback, setFeedback } = useScanFeedback(isFocused);
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
 
@@ -71,10 +71,10 @@ export function ScanScreen(): ReactElement {
 
   return (
     <>
-      {isFocused && session.problem === null && <StatusBar style="light" />}
-      {session.problem === null ? (
+      {isFocused && cameraSession.problem === null && <StatusBar style="light" />}
+      {cameraSession.problem === null ? (
         <CameraView
-          session={session}
+          cameraSession={cameraSession}
           isRejected={feedback?.type === "rejected"}
           hasOpenSheet={openSheet !== null}
           onScanStart={() => setFeedback(null)}
@@ -83,8 +83,8 @@ export function ScanScreen(): ReactElement {
         />
       ) : (
         <CameraProblemView
-          problem={session.problem}
-          onResolve={session.resolveProblem}
+          problem={cameraSession.problem}
+          onResolve={cameraSession.resolveProblem}
           {...viewProps}
         />
       )}

@@ -1,7 +1,7 @@
 import { useAppStores } from "@berapa/client/app/app-stores";
 import { updateSettings } from "@berapa/client/settings/settings-actions";
 import { useSettings } from "@berapa/client/settings/use-settings";
-import { getCurrencyName } from "@berapa/core/currencies/currency-names";
+import { getCurrencyLabel } from "@berapa/core/currencies/currency-names";
 import { useLocale } from "@berapa/ui/i18n/locale";
 import { useTranslate } from "@berapa/ui/i18n/use-translate";
 import { ListGroup } from "@berapa/ui/primitives/list-group";
@@ -21,10 +21,6 @@ export function CurrencyGroup(): ReactElement {
   const { homeCurrency, sourceCurrency, showUsd } = useSettings();
   const [openPicker, setOpenPicker] = useState<"home" | "source" | null>(null);
 
-  function describeCurrency(currencyCode: string): string {
-    return `${getCurrencyName(currencyCode, languageCode)} · ${currencyCode}`;
-  }
-
   function closePicker(): void {
     setOpenPicker(null);
   }
@@ -35,13 +31,13 @@ export function CurrencyGroup(): ReactElement {
         <ListRow
           icon={HouseIcon}
           title={t("currencies.home.title")}
-          subtitle={describeCurrency(homeCurrency)}
+          subtitle={getCurrencyLabel(homeCurrency, languageCode)}
           onPress={() => setOpenPicker("home")}
         />
         <ListRow
           icon={TagIcon}
           title={t("currencies.source.title")}
-          subtitle={describeCurrency(sourceCurrency)}
+          subtitle={getCurrencyLabel(sourceCurrency, languageCode)}
           onPress={() => setOpenPicker("source")}
         />
         <SwitchRow

@@ -1,9 +1,9 @@
 import { useAppStores } from "@berapa/client/app/app-stores";
 import { addEntry } from "@berapa/client/journal/entry-actions";
+import { getAddedEntryHaptic } from "@berapa/client/limits/added-entry-haptic";
 import { useSpending } from "@berapa/client/limits/spending";
 import type { Category } from "@berapa/core/entries/category";
 import { createEntryDraft, createTypedDraft } from "@berapa/core/entries/price-draft";
-import { isLimitCrossed } from "@berapa/core/limits/limit-progress";
 import type { Money } from "@berapa/core/money/money";
 import { SurchargeSheet, type SurchargeSheetProps } from "@berapa/ui/total/surcharge-sheet";
 import { type ReactElement, useState } from "react";
@@ -26,8 +26,7 @@ export function AddSurchargeSheet({
     if (entry === null) {
       return;
     }
-    const hasCrossedLimit = isLimitCrossed(limits, entry.homeAmount ?? "0");
-    stores.services.haptics.playFeedback(hasCrossedLimit ? "limitCrossed" : "entryAdded");
+    stores.services.haptics.playFeedback(getAddedEntryHaptic(entry, limits));
     sheetProps.onClose();
   }
 

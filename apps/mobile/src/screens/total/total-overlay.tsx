@@ -1,6 +1,6 @@
 import { useAppStores } from "@berapa/client/app/app-stores";
 import { clearOpenSession, startNewSession } from "@berapa/client/journal/session-actions";
-import { getSurchargeBase } from "@berapa/core/bill/surcharge";
+import { getBillTotal } from "@berapa/core/bill/bill-total";
 import type { Category } from "@berapa/core/entries/category";
 import type { EntryTotals } from "@berapa/core/entries/entry-totals";
 import { useTranslate } from "@berapa/ui/i18n/use-translate";
@@ -30,7 +30,7 @@ export function TotalOverlay({
   surchargeCategory,
   onChange,
 }: TotalOverlayProps): ReactNode {
-  const billTotal = getSurchargeBase(totals);
+  const billTotal = getBillTotal(totals);
 
   function closeOverlay(): void {
     onChange(null);

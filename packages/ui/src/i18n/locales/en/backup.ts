@@ -19,8 +19,8 @@ export const backup = {
     proSubtitle: "Every day you have recorded",
     fullHistory: "Export the full history",
   },
-  damagedSection: "Unreadable data",
-  damaged: {
+  corruptSection: "Unreadable data",
+  corrupt: {
     title: "Share the unreadable data",
     subtitle_one: "{{count}} part was set aside, not deleted",
     subtitle_other: "{{count}} parts were set aside, not deleted",

@@ -17,7 +17,7 @@ export const recovery = {
     message:
       "Your journal was saved by a newer version of the app. It is untouched, and opens after you update.",
   },
-  damagedData: {
+  corruptData: {
     title: "Some saved data couldn’t be read",
     message:
       "Everything else has loaded, but some entries or settings may be missing. The unreadable part is kept in Settings, under Export and backup.",

@@ -17,7 +17,7 @@ export const result = {
     question: "Menus often drop the thousands.",
     accept: "Use {{amount}}",
   },
-  budget: {
+  limitPreview: {
     remaining: "Leaves {{amount}} of today’s limit",
     exceeded: "Puts you {{amount}} over today’s limit",
   },

@@ -22,8 +22,8 @@ export const backup: Translation<typeof english> = {
     proSubtitle: "Semua hari yang Anda catat",
     fullHistory: "Ekspor seluruh riwayat",
   },
-  damagedSection: "Data tak terbaca",
-  damaged: {
+  corruptSection: "Data tak terbaca",
+  corrupt: {
     title: "Bagikan data tak terbaca",
     subtitle_other: "{{count}} bagian disisihkan, tidak dihapus",
   },

@@ -21,7 +21,7 @@ export const recovery: Translation<typeof english> = {
     message:
       "Jurnal Anda disimpan oleh aplikasi versi lebih baru. Isinya utuh dan akan terbuka setelah Anda memperbarui.",
   },
-  damagedData: {
+  corruptData: {
     title: "Sebagian data tak terbaca",
     message:
       "Data lain sudah dimuat, tetapi beberapa entri atau pengaturan mungkin tidak muncul. Bagian yang tak terbaca disimpan di Pengaturan, pada Ekspor dan cadangan.",

@@ -19,7 +19,7 @@ export const result: Translation<typeof english> = {
     question: "Menu sering tidak menulis ribuan.",
     accept: "Pakai {{amount}}",
   },
-  budget: {
+  limitPreview: {
     remaining: "Menyisakan {{amount}} dari batas hari ini",
     exceeded: "Melebihi batas hari ini sebesar {{amount}}",
   },

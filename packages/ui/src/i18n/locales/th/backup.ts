@@ -21,8 +21,8 @@ export const backup: Translation<typeof english> = {
     proSubtitle: "ทุกวันที่คุณบันทึกไว้",
     fullHistory: "ส่งออกประวัติทั้งหมด",
   },
-  damagedSection: "ข้อมูลที่อ่านไม่ได้",
-  damaged: {
+  corruptSection: "ข้อมูลที่อ่านไม่ได้",
+  corrupt: {
     title: "แชร์ข้อมูลที่อ่านไม่ได้",
     subtitle_other: "แยกเก็บไว้ {{count}} ส่วน โดยไม่ได้ลบ",
   },

@@ -19,7 +19,7 @@ export const result: Translation<typeof english> = {
     question: "เมนูมักละหลักพัน",
     accept: "ใช้ {{amount}}",
   },
-  budget: {
+  limitPreview: {
     remaining: "วงเงินวันนี้จะเหลือ {{amount}}",
     exceeded: "จะเกินวงเงินวันนี้ {{amount}}",
   },

@@ -22,8 +22,8 @@ export const backup: Translation<typeof english> = {
     proSubtitle: "Kaydettiğiniz her gün",
     fullHistory: "Tüm geçmişi dışa aktar",
   },
-  damagedSection: "Okunamayan veriler",
-  damaged: {
+  corruptSection: "Okunamayan veriler",
+  corrupt: {
     title: "Okunamayan verileri paylaş",
     subtitle_one: "{{count}} parça silinmeden ayrıldı",
     subtitle_other: "{{count}} parça silinmeden ayrıldı",

@@ -20,7 +20,7 @@ export const recovery: Translation<typeof english> = {
     message:
       "Defteriniz uygulamanın daha yeni bir sürümüyle kaydedilmiş. Olduğu gibi duruyor ve güncellemeden sonra açılacak.",
   },
-  damagedData: {
+  corruptData: {
     title: "Bazı veriler okunamadı",
     message:
       "Geri kalan her şey yüklendi, ancak bazı kayıtlar veya ayarlar eksik olabilir. Okunamayan kısım Ayarlar’da, Dışa aktarma ve yedek altında saklanıyor.",

@@ -20,7 +20,7 @@ export const result: Translation<typeof english> = {
     question: "Menülerde binler çoğu kez yazılmaz.",
     accept: "{{amount}} kullan",
   },
-  budget: {
+  limitPreview: {
     remaining: "Bugünkü limitten {{amount}} kalır",
     exceeded: "Bugünkü limit {{amount}} aşılır",
   },

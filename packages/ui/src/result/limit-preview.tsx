@@ -12,10 +12,10 @@ const STATUS_COLORS = {
   exceeded: "errorText",
 } as const;
 
-type BudgetPreviewProps = { dailyLimit: LimitProgress; homeAmount: string };
+type LimitPreviewProps = { dailyLimit: LimitProgress; homeAmount: string };
 
 /** Says where spending `homeAmount` would leave `dailyLimit`. */
-export function BudgetPreview({ dailyLimit, homeAmount }: BudgetPreviewProps): ReactElement {
+export function LimitPreview({ dailyLimit, homeAmount }: LimitPreviewProps): ReactElement {
   const t = useTranslate();
   const { formatAmountWithCode } = useFormatters();
   const { status, remainingAmount, excessAmount, currencyCode } = projectLimitProgress(
@@ -32,8 +32,10 @@ export function BudgetPreview({ dailyLimit, homeAmount }: BudgetPreviewProps): R
       maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
     >
       {status === "exceeded"
-        ? t("result.budget.exceeded", { amount: formatAmountWithCode(excessAmount, currencyCode) })
-        : t("result.budget.remaining", {
+        ? t("result.limitPreview.exceeded", {
+            amount: formatAmountWithCode(excessAmount, currencyCode),
+          })
+        : t("result.limitPreview.remaining", {
             amount: formatAmountWithCode(remainingAmount, currencyCode),
           })}
     </AppText>

@@ -9,7 +9,7 @@ import {
 } from "@berapa/test/support/test-stores";
 import { describe, expect, it } from "vitest";
 import { addEntry } from "../journal/entry-actions";
-import { shareDamagedData } from "./damaged-data";
+import { shareCorruptData } from "./corrupt-data";
 
 const PAGE_KEY = "berapa/entries/2027-01/0";
 
@@ -25,45 +25,47 @@ const seedState = {
 const truncateValue = (value) => value.slice(0, -40);
 const invalidateOneEntry = (value) => value.replace('"2000"', '"two"');
 
-async function launchWithDamage(key, damageValue) {
+async function launchWithCorruptValue(key, transformValue) {
   const services = await createSeededServices(seedState);
-  const damagedValue = damageValue(services.storage.values.get(key));
-  services.storage.values.set(key, damagedValue);
-  return { stores: await loadTestStores(services), damagedValue };
+  const corruptValue = transformValue(services.storage.values.get(key));
+  services.storage.values.set(key, corruptValue);
+  return { stores: await loadTestStores(services), corruptValue };
 }
 
 describe.each([
   ["a corrupt month", truncateValue, ["1000"]],
   ["an invalid entry", invalidateOneEntry, ["3000", "1000"]],
-])("%s", (_name, damageValue, expectedAmounts) => {
+])("%s", (_name, transformValue, expectedAmounts) => {
   it("does not stop the other entries from loading", async () => {
-    const { stores } = await launchWithDamage(PAGE_KEY, damageValue);
+    const { stores } = await launchWithCorruptValue(PAGE_KEY, transformValue);
     expect((await loadEntries(stores)).map((entry) => entry.sourceAmount)).toEqual(expectedAmounts);
   });
 
   it("is reported", async () => {
-    const { stores } = await launchWithDamage(PAGE_KEY, damageValue);
-    expect(stores.storageStatus.getState().hasUnreportedDamage).toBe(true);
+    const { stores } = await launchWithCorruptValue(PAGE_KEY, transformValue);
+    expect(stores.storageStatus.getState().hasUnreportedCorruption).toBe(true);
   });
 
   it("is not reported again after a restart", async () => {
-    const { stores } = await launchWithDamage(PAGE_KEY, damageValue);
-    expect((await restartStores(stores)).storageStatus.getState().hasUnreportedDamage).toBe(false);
+    const { stores } = await launchWithCorruptValue(PAGE_KEY, transformValue);
+    expect((await restartStores(stores)).storageStatus.getState().hasUnreportedCorruption).toBe(
+      false,
+    );
   });
 
   it("is preserved when an entry is added to its month", async () => {
-    const { stores, damagedValue } = await launchWithDamage(PAGE_KEY, damageValue);
+    const { stores, corruptValue } = await launchWithCorruptValue(PAGE_KEY, transformValue);
     await addEntry(stores, createTestDraft());
     expect(stores.services.storage.values.get(`berapa/quarantine/0/${PAGE_KEY}`)).toBe(
-      damagedValue,
+      corruptValue,
     );
   });
 
   it("is shared without rawText", async () => {
-    const { stores, damagedValue } = await launchWithDamage(PAGE_KEY, damageValue);
-    await shareDamagedData(stores);
+    const { stores, corruptValue } = await launchWithCorruptValue(PAGE_KEY, transformValue);
+    await shareCorruptData(stores);
     expect(stores.services.files.sharedFiles[0].text).toContain(
-      damagedValue.replace("Rp 2.000", ""),
+      corruptValue.replace("Rp 2.000", ""),
     );
   });
 });
@@ -88,14 +90,14 @@ describe("a corrupt transaction record", () => {
       "berapa/transaction",
       truncateValue(storage.values.get("berapa/transaction")),
     );
-    await shareDamagedData(await restartStores(stores));
+    await shareCorruptData(await restartStores(stores));
     expect(files.sharedFiles[0].text).toContain('"rawText":""');
   });
 });
 
 describe("corrupt settings", () => {
   it("do not convert the entries into the default home currency", async () => {
-    const { stores } = await launchWithDamage("berapa/settings", truncateValue);
+    const { stores } = await launchWithCorruptValue("berapa/settings", truncateValue);
     expect((await loadEntries(stores)).map((entry) => entry.homeCurrency)).toEqual([
       "THB",
       "THB",
