@@ -27,7 +27,7 @@ export const journal: Translation<typeof english> = {
     searching: "Aranıyor…",
     noMatchTitle: "Eşleşen kayıt yok",
     noMatchMessage: "Nottan bir sözcük, liste adı, kategori ya da tutar deneyin.",
-    lockedTitle: "Eski günlerde arama yapılmaz",
+    lockedTitle: "Eski günler aranmaz",
   },
   sessions: {
     emptyTitle: "Henüz kapanmış liste yok",
