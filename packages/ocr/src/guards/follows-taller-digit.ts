@@ -8,7 +8,7 @@ const LEADING_SHORT_NUMBER = /^[.,]?\d{2,3}\D*$/;
 /** In digit heights: room for digits up to 2.5 times as tall, aligned at the top or the bottom. */
 const SURROUNDINGS = { x: 2.5, y: 1.2 };
 const CROP: Crop = { margins: { x: 0.1, y: 0 }, stretch: 1.2 };
-const MIN_TALLER_DIGIT_CONFIDENCE = 0.7;
+const MIN_TALLER_DIGIT_CONFIDENCE = 0.85;
 
 /** True when `line` is only the cents of a price whose taller digits the detector missed. */
 export async function followsTallerDigit(
@@ -20,9 +20,14 @@ export async function followsTallerDigit(
     return false;
   }
   const surroundings = { ...expandBounds(bounds, SURROUNDINGS), right: bounds.right };
-  const digits = (await readCharacters(source, surroundings, CROP)).filter(isDigit);
-  const hasDigitBefore = digits.some(
-    ({ x, confidence }) => x < bounds.left && confidence >= MIN_TALLER_DIGIT_CONFIDENCE,
-  );
-  return hasDigitBefore && getText(digits) !== getText(line.filter(isDigit));
+  const [first, ...rest] = (await readCharacters(source, surroundings, CROP)).filter(isDigit);
+  if (
+    first === undefined ||
+    first.x >= bounds.left ||
+    first.confidence < MIN_TALLER_DIGIT_CONFIDENCE
+  ) {
+    return false;
+  }
+  // At this scale the cents themselves are either read again or skipped.
+  return rest.length === 0 || getText(rest) === getText(line.filter(isDigit));
 }

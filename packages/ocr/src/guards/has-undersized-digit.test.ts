@@ -15,3 +15,7 @@ it("returns true for raised cents that were read as full-size digits", () => {
 it("returns false for raised cents that were read as small digits", () => {
   expect(hasUndersizedDigit(drawBlockText("22⁹⁰", RAISED_CENTS).layout)).toBe(false);
 });
+
+it("returns true for a small sign that was read as the first digit", () => {
+  expect(hasUndersizedDigit(drawBlockText("13.50", { heights: [14] }).layout)).toBe(true);
+});

@@ -1,9 +1,9 @@
 import type { Size } from "@berapa/core/recognition/geometry";
 import {
   type Bounds,
+  containsX,
   expandBounds,
   getCenterY,
-  getHeight,
   getHorizontalGap,
   getWidth,
   uniteBounds,
@@ -17,7 +17,8 @@ import { getText } from "../recognition/line-character";
 // as wide as the gap before a further glyph.
 const DIGIT_CLEARANCE = 0.15;
 const SEPARATOR_CLEARANCE = 0.25;
-const NEIGHBOR_CLEARANCE = 0.03;
+const UNREAD_GLYPH_CLEARANCE = 0.1;
+const SMALL_DIGIT_CLEARANCE = 0.02;
 const DETACHED_CENTS_CLEARANCE = 1.2;
 
 // Digits have empty corners, which must not count when the line is tilted.
@@ -27,7 +28,6 @@ const HORIZONTAL_TEST_MARGINS = { x: 0, y: -0.15 };
 // In digit heights.
 const MAX_NEIGHBOR_GAP = 0.55;
 const MAX_DIGIT_OVERHANG = 0.12;
-const MIN_DIGIT_PART_HEIGHT = 0.15;
 const SMALL_DIGIT_PITCH = 0.4;
 const MAX_SEPARATOR_GAP = 0.45;
 const MAX_SEPARATOR_SIZE = 0.35;
@@ -49,7 +49,7 @@ export function isCutOff(frameSize: Size, region: Region, layout: NumberLayout):
   }
 
   function isNeighborCutOff(glyph: Bounds): boolean {
-    const clearance = isSeparator(glyph, layout) ? SEPARATOR_CLEARANCE : NEIGHBOR_CLEARANCE;
+    const clearance = getNeighborClearance(glyph, layout);
     return lacksClearance(glyph, clearance, clearance);
   }
 
@@ -74,12 +74,17 @@ function findNeighbors(layout: NumberLayout): Bounds[] {
   return [...separators, ...glyphs.filter((glyph) => isNear(glyph) && mayBeDigit(glyph, layout))];
 }
 
+function getNeighborClearance(glyph: Bounds, layout: NumberLayout): number {
+  if (isSeparator(glyph, layout)) {
+    return SEPARATOR_CLEARANCE;
+  }
+  const isRead = layout.characters.some(({ x }) => containsX(glyph, x));
+  return isRead ? SMALL_DIGIT_CLEARANCE : UNREAD_GLYPH_CLEARANCE;
+}
+
 function mayBeDigit(glyph: Bounds, { bounds, digitHeight }: NumberLayout): boolean {
   const overhang = Math.max(bounds.top - glyph.top, glyph.bottom - bounds.bottom);
-  return (
-    overhang < MAX_DIGIT_OVERHANG * digitHeight &&
-    getHeight(glyph) >= MIN_DIGIT_PART_HEIGHT * digitHeight
-  );
+  return overhang < MAX_DIGIT_OVERHANG * digitHeight;
 }
 
 function isSeparator(glyph: Bounds, { bounds, digitHeight }: NumberLayout): boolean {

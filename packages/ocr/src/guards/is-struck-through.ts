@@ -7,7 +7,7 @@ const MIN_STROKE_VALUE = 0.3;
 const END_TOLERANCE = 3;
 
 // In digit heights.
-const MAX_CENTER_OFFSET = 0.2;
+const MAX_CENTER_OFFSET = 0.15;
 const STROKE_CLEARANCE = 0.14;
 
 // Touching bold digits also form an unbroken band, but never one with background on both sides.

@@ -15,3 +15,10 @@ export function getSum(values: readonly number[]): number {
 export function getMean(values: readonly number[]): number {
   return getSum(values) / values.length;
 }
+
+/** Raises each value to the lower of its two neighbors, which bridges the dots of receipt print. */
+export function closeGaps(values: readonly number[]): number[] {
+  return values.map((value, index) =>
+    Math.max(value, Math.min(values[index - 1] ?? 0, values[index + 1] ?? 0)),
+  );
+}

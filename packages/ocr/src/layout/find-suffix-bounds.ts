@@ -29,7 +29,7 @@ const MAX_GLYPH_GAP = 0.6;
 const MAX_GLYPH_MISALIGNMENT = 0.35;
 
 /** The blank that the detector leaves around text. */
-const REGION_INSET = { x: -0.05, y: -0.15 };
+const REGION_INSET = { x: -0.05, y: -0.19 };
 const MIN_COVERED_FRACTION = 0.7;
 const MAX_SHORT_NUMBER_LENGTH = 3;
 

@@ -1,7 +1,7 @@
 import { findMaximum } from "@berapa/core/price-selection/find-maximum";
 import { type Bounds, getHeight } from "../image/bounds";
 import { PLANE_COUNT, type PlanarImage } from "../image/sample-region";
-import { getMedian } from "../image/statistics";
+import { closeGaps, getMedian } from "../image/statistics";
 
 /** A fraction of the typical energy of a text row, above the noise. */
 const MIN_TEXT_ENERGY = 0.25;
@@ -45,10 +45,7 @@ function findBoundaryRow(energies: readonly number[], startRow: number, limitRow
 /** For each row: 0 for the flattest row, 1 for the median row of `core`. */
 function getRelativeEnergies(image: PlanarImage, core: Bounds): number[] {
   const rawEnergies = Array.from({ length: image.height }, (_, y) => getRowEnergy(image, y, core));
-  // Bridges the one-row gaps of dot-matrix print.
-  const energies = rawEnergies.map((energy, y) =>
-    Math.max(energy, Math.min(rawEnergies[y - 1] ?? 0, rawEnergies[y + 1] ?? 0)),
-  );
+  const energies = closeGaps(rawEnergies);
   const noiseEnergy = Math.min(...energies);
   const textEnergy = getMedian(energies.slice(core.top, core.bottom));
   return energies.map((energy) => (energy - noiseEnergy) / (textEnergy - noiseEnergy || 1));

@@ -1,7 +1,7 @@
 import { findMaximum } from "@berapa/core/price-selection/find-maximum";
 import { type Bounds, getHeight, getWidth } from "../image/bounds";
 import { findComponents } from "../image/find-components";
-import { getQuantile } from "../image/statistics";
+import { closeGaps, getQuantile } from "../image/statistics";
 import {
   findMatches,
   getFullSizeDigits,
@@ -110,7 +110,7 @@ function findDigitColumns({ values, width, digitBounds }: NumberPatch): Bounds[]
     return maximum;
   });
   return findComponents(
-    { values: columnMaxima, width: columnMaxima.length, height: 1 },
+    { values: closeGaps(columnMaxima), width: columnMaxima.length, height: 1 },
     MIN_COLUMN_VALUE,
   );
 }

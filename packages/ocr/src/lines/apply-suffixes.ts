@@ -46,10 +46,10 @@ function insertSmallDigits(line: Reading, suffix: Suffix): Reading {
   const after = line.filter(
     ({ x, text }) => x > right + (MISREAD_CENTS.test(text) ? tolerance : 0),
   );
-  const replaced = line.slice(before.length, line.length - after.length);
+  const replacedDigits = line.slice(before.length, line.length - after.length).filter(isDigit);
 
   const integerPart = before.slice(0, getText(before).search(TRAILING_NOISE));
-  const digits = selectSmallDigits(suffix.reading, replaced.filter(isDigit));
+  const digits = selectSmallDigits(suffix.reading, replacedDigits);
   const reading = [
     ...integerPart.map((character) => ({ ...character, isSmall: false })),
     ...digits.map((character) => ({ ...character, isSmall: isDigit(character) })),
@@ -58,12 +58,21 @@ function insertSmallDigits(line: Reading, suffix: Suffix): Reading {
   const mayBeOldStyle =
     suffix.relativeHeight >= MIN_OLD_STYLE_HEIGHT &&
     OLD_STYLE_ENDING.test(getText([...integerPart, ...digits]));
-  return setDefect(reading, mayBeOldStyle ? "partlyRead" : null);
+  // The line may have placed the first small digit just before the suffix: 7⁰⁰ must not be 70⁰⁰.
+  const borderDigits = before.filter(
+    (character) => isDigit(character) && character.x > left - tolerance,
+  );
+  const mayRepeatDigit =
+    borderDigits.length > 0 && getText([...borderDigits, ...replacedDigits]) === getText(digits);
+  return setDefect(reading, mayBeOldStyle || mayRepeatDigit ? "partlyRead" : null);
 }
 
-/** Zeros on their own look like the letter O, so the line may have read the same digits better. */
+/** The line may have read more digits, or read them better: zeros alone look like the letter O. */
 function selectSmallDigits(suffixReading: Reading, lineDigits: Reading): Reading {
   const suffixDigits = suffixReading.filter(({ text }) => !/[., ]/.test(text));
+  if (lineDigits.length > suffixDigits.length && lineDigits.every(({ isSmall }) => isSmall)) {
+    return lineDigits;
+  }
   const isSameText = getText(suffixDigits).replace(/o/gi, "0") === getText(lineDigits);
   const suffixConfidence = suffixDigits.every(isDigit) ? getDigitConfidence(suffixDigits) : 0;
   return isSameText && getDigitConfidence(lineDigits) > suffixConfidence

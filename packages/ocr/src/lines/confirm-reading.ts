@@ -7,6 +7,7 @@ import {
   getDigitConfidence,
   getText,
   isDigit,
+  type LineCharacter,
   type Reading,
 } from "../recognition/line-character";
 import { findPrices } from "./find-prices";
@@ -17,6 +18,7 @@ const SUFFICIENT_CONFIDENCE = 0.92;
 const MIN_LEAD = 1.2;
 /** The weight of a reading without a price, against every amount. */
 const NO_PRICE_CONFIDENCE = 0.4;
+const MIN_CONFIRMING_SIGN_CONFIDENCE = 0.85;
 
 /** One mark as both the group and the decimal mark: "2.080.00". */
 const CONFUSED_SEPARATORS = /([.,])\d{3}\1\d{2}$/;
@@ -125,7 +127,12 @@ function selectVote(votes: readonly Vote[]): Vote | undefined {
 
 function hasConfirmedMarks(vote: Vote, votes: readonly Vote[]): boolean {
   const markedVotes = votes.filter(({ marks }) => marks !== "");
-  return markedVotes.length >= 2 && markedVotes.every(({ marks }) => marks === vote.marks);
+  const confidentVotes = markedVotes.filter(({ reading }) => !reading.some(isWeakSign));
+  return confidentVotes.length >= 2 && markedVotes.every(({ marks }) => marks === vote.marks);
+}
+
+function isWeakSign({ text, confidence }: LineCharacter): boolean {
+  return /\p{Sc}/u.test(text) && confidence < MIN_CONFIRMING_SIGN_CONFIDENCE;
 }
 
 /** The model skips a separator, a space or a "k" far more often than it invents one. */

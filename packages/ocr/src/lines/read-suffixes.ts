@@ -4,8 +4,10 @@ import { getText, type Reading } from "../recognition/line-character";
 import { type Crop, type LineSource, readCharacters } from "../recognition/read-characters";
 import { isPriceWord } from "./find-prices";
 
-/** Narrow, to keep the preceding digit out of the crop. */
+// Narrow, to keep the preceding digit and any word underneath out of the crop.
 const SIDE_MARGIN = 0.06;
+const MAX_VERTICAL_MARGIN = 0.3;
+
 /** Gives each character of a short text enough time steps. */
 const MIN_STRETCH = 1.2;
 
@@ -35,7 +37,10 @@ export async function readSuffixes(
   suffixBounds: readonly Bounds[],
   { margins, stretch }: Crop,
 ): Promise<Suffix[]> {
-  const crop = { margins: { ...margins, x: SIDE_MARGIN }, stretch: Math.max(MIN_STRETCH, stretch) };
+  const crop = {
+    margins: { x: SIDE_MARGIN, y: Math.min(MAX_VERTICAL_MARGIN, margins.y) },
+    stretch: Math.max(MIN_STRETCH, stretch),
+  };
   const suffixes: Suffix[] = [];
   for (const bounds of suffixBounds) {
     const reading = await readCharacters(source, bounds, crop);
