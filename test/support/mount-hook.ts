@@ -3,6 +3,9 @@ import { type AppStores, AppStoresContext } from "@berapa/client/app/app-stores"
 import { createElement } from "react";
 import { create } from "react-test-renderer";
 
+// Without it, react-test-renderer prints a deprecation notice that applies to the web only.
+Object.assign(globalThis, { IS_REACT_NATIVE_TEST_ENVIRONMENT: true });
+
 type MountedHook<Result> = {
   waitUntil(isReady: (result: Result) => boolean): Promise<Result>;
 };

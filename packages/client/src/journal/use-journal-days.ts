@@ -1,9 +1,9 @@
 import { createJournalDays, type JournalDay } from "@berapa/core/journal/journal-days";
-import { useCallback, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import { useSettings } from "../settings/use-settings";
-import type { JournalMonth, JournalState } from "./journal-state";
+import type { JournalState } from "./journal-state";
 import { useUnlockedRange } from "./unlocked-range";
-import { useMappedMonths, useMonths } from "./use-months";
+import { memoizeByMonth, useMonths } from "./use-months";
 
 /** More rows than a screen shows. */
 export const ENTRY_BATCH_SIZE = 50;
@@ -35,12 +35,14 @@ export function useJournalDays(): JournalDays {
     selectNewestMonths(state, minEntryCount),
   );
 
-  const createMonthDays = useCallback(
-    ({ entries }: JournalMonth) => createJournalDays(entries, unlockedRange, homeCurrency),
+  const createMonthDays = useMemo(
+    () => memoizeByMonth(({ entries }) => createJournalDays(entries, unlockedRange, homeCurrency)),
     [unlockedRange, homeCurrency],
   );
-  const daysByMonth = useMappedMonths(journalMonths, createMonthDays);
-  const days = useMemo(() => daysByMonth.flat(), [daysByMonth]);
+  const days = useMemo(
+    () => journalMonths.flatMap(createMonthDays),
+    [journalMonths, createMonthDays],
+  );
 
   function loadMore(): void {
     const entryCount = journalMonths.reduce((count, { entries }) => count + entries.length, 0);

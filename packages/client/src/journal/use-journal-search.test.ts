@@ -1,12 +1,9 @@
 import { mountHook } from "@berapa/test/support/mount-hook";
 import { createTestStores } from "@berapa/test/support/test-stores";
-import { beforeEach, describe, expect, it, vi } from "vitest";
+import { beforeEach, describe, expect, it } from "vitest";
 import { createStore, useStore } from "zustand";
 import { deleteEntry } from "./entry-actions";
 import { useJournalSearch } from "./use-journal-search";
-
-// Without it, react-test-renderer prints a deprecation notice that applies to the web only.
-vi.stubGlobal("IS_REACT_NATIVE_TEST_ENVIRONMENT", true);
 
 const categoryLabels = { other: "Other" };
 

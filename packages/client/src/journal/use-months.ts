@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from "react";
+import { useEffect } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { useAppStores } from "../app/app-stores";
@@ -30,18 +30,14 @@ export function useMonths(selectMonths: (state: JournalState) => string[]): Load
   return { journalMonths, isLoading: journalMonths.length < months.length };
 }
 
-/** Maps each month once while `mapMonth` is stable, so that a change recomputes only its month. */
-export function useMappedMonths<Result extends object>(
-  journalMonths: JournalMonth[],
+/** A change replaces only its own `JournalMonth`, so every other month keeps its result. */
+export function memoizeByMonth<Result extends object>(
   mapMonth: (journalMonth: JournalMonth) => Result,
-): Result[] {
-  const mapMonthWithCache = useMemo(() => {
-    const cache = new WeakMap<JournalMonth, Result>();
-    return (journalMonth: JournalMonth): Result => {
-      const result = cache.get(journalMonth) ?? mapMonth(journalMonth);
-      cache.set(journalMonth, result);
-      return result;
-    };
-  }, [mapMonth]);
-  return useMemo(() => journalMonths.map(mapMonthWithCache), [journalMonths, mapMonthWithCache]);
+): (journalMonth: JournalMonth) => Result {
+  const cache = new WeakMap<JournalMonth, Result>();
+  return (journalMonth) => {
+    const result = cache.get(journalMonth) ?? mapMonth(journalMonth);
+    cache.set(journalMonth, result);
+    return result;
+  };
 }
