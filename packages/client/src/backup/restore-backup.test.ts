@@ -11,7 +11,7 @@ import {
 import { beforeEach, describe, expect, it, vi } from "vitest";
 import { addEntry, deleteEntry, updateEntry } from "../journal/entry-actions";
 import { loadSessionsById } from "../journal/journal-sessions";
-import { completeOnboarding } from "../settings/settings-actions";
+import { completeOnboarding, updateSettings } from "../settings/settings-actions";
 import { createBackupFile } from "./create-backup-file";
 import { prepareRestore } from "./restore-backup";
 
@@ -86,6 +86,14 @@ describe("restoring on a phone with no entries", () => {
     const valuesAfterFirstRestore = new Map(targetStores.services.storage.values);
     await restoreFromText(targetStores, backupText);
     expect(targetStores.services.storage.values).toEqual(valuesAfterFirstRestore);
+  });
+});
+
+describe("restoring on a phone that opted out of diagnostics", () => {
+  it("keeps the opt-out", async () => {
+    await updateSettings(targetStores, { diagnosticsOptIn: false });
+    await restoreFromText(targetStores, backupText);
+    expect(targetStores.settings.getState().diagnosticsOptIn).toBe(false);
   });
 });
 

@@ -105,8 +105,14 @@ export async function restoreBackup(
   plan: RestorePlan,
   onProgress?: ProgressListener,
 ): Promise<boolean> {
-  if (plan.settings !== null) {
-    const isSaved = await saveSettings(stores, () => ({ ...plan.settings, onboarded: true }));
+  const { settings } = plan;
+  if (settings !== null) {
+    const isSaved = await saveSettings(stores, (currentSettings) => ({
+      ...settings,
+      onboarded: true,
+      // An opt-out on either side stands.
+      diagnosticsOptIn: settings.diagnosticsOptIn && currentSettings.diagnosticsOptIn,
+    }));
     if (!isSaved) {
       return false;
     }
