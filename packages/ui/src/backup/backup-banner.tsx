@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import type { backup } from "../i18n/locales/en/backup";
-import { useFormatters } from "../i18n/use-formatters";
 import { useTranslate } from "../i18n/use-translate";
 import { Banner, type BannerTone } from "../states/banner";
 
@@ -26,7 +25,6 @@ type BackupBannerProps = { outcome: BackupOutcome; onDismiss(): void };
 
 export function BackupBanner({ outcome, onDismiss }: BackupBannerProps): ReactElement {
   const t = useTranslate();
-  const { formatNumber } = useFormatters();
 
   function getContent(): BannerContent {
     switch (outcome.status) {
@@ -34,10 +32,7 @@ export function BackupBanner({ outcome, onDismiss }: BackupBannerProps): ReactEl
       case "restored":
         return {
           tone: "info",
-          title: t(`backup.${outcome.status}.title`, {
-            count: outcome.entryCount,
-            formattedCount: formatNumber(String(outcome.entryCount)),
-          }),
+          title: t(`backup.${outcome.status}.title`, { count: outcome.entryCount }),
           message: t(`backup.${outcome.status}.message`),
         };
       case "refused": {

@@ -9,6 +9,8 @@ type DateLabels = {
   getDayHeading(date: string): string;
   /** "Today", "Yesterday" or "30 Dec" */
   getShortLabel(date: string): string;
+  /** "30 Dec" */
+  getShortDate(date: string): string;
   /** "4 – 10 January" or "21 – 27 Dec 2026" */
   getRangeLabel(dateRange: DateRange): string;
 };
@@ -26,6 +28,10 @@ export function useDateLabels(today: string): DateLabels {
   const { formatDate, formatDateRange, formatDayHeading, formatShortDate } = useFormatters();
   const yesterday = useMemo(() => addDays(today, -1), [today]);
 
+  function getAbsoluteLabel(date: string, formatWithoutYear: (date: string) => string): string {
+    return getYear(date) === getYear(today) ? formatWithoutYear(date) : formatDate(date);
+  }
+
   function getLabel(date: string, formatWithoutYear: (date: string) => string): string {
     if (date === today) {
       return t("common.today");
@@ -33,7 +39,7 @@ export function useDateLabels(today: string): DateLabels {
     if (date === yesterday) {
       return t("common.yesterday");
     }
-    return getYear(date) === getYear(today) ? formatWithoutYear(date) : formatDate(date);
+    return getAbsoluteLabel(date, formatWithoutYear);
   }
 
   function getRangeLabel({ startDate, endDate }: DateRange): string {
@@ -51,6 +57,7 @@ export function useDateLabels(today: string): DateLabels {
   return {
     getDayHeading: (date) => getLabel(date, formatDayHeading),
     getShortLabel: (date) => getLabel(date, formatShortDate),
+    getShortDate: (date) => getAbsoluteLabel(date, formatShortDate),
     getRangeLabel,
   };
 }

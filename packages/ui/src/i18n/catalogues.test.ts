@@ -43,3 +43,7 @@ it.each([
 ])("selects the %s plural form for a count of %i", (languageCode, count, expected) => {
   expect(createI18n(languageCode).t("common.entryCount", { count })).toBe(expected);
 });
+
+it("groups the digits of a count with the region's separator", () => {
+  expect(createI18n("en", ".").t("common.entryCount", { count: 36_500 })).toBe("36.500 entries");
+});

@@ -2,10 +2,12 @@
 import "intl-pluralrules";
 import type { LanguageCode } from "@berapa/core/settings/language";
 import { createInstance, type i18n as I18n } from "i18next";
+import { DEFAULT_LOCALE } from "./locale";
 import { en } from "./locales/en";
 import { id } from "./locales/id";
 import { th } from "./locales/th";
 import { tr } from "./locales/tr";
+import { groupDigits } from "./number-formatters";
 import type { Translation } from "./translation";
 
 const RESOURCES: Record<LanguageCode, { translation: Translation<typeof en> }> = {
@@ -15,7 +17,10 @@ const RESOURCES: Record<LanguageCode, { translation: Translation<typeof en> }> =
   tr: { translation: tr },
 };
 
-export function createI18n(languageCode: LanguageCode): I18n {
+export function createI18n(
+  languageCode: LanguageCode,
+  groupSeparator = DEFAULT_LOCALE.groupSeparator,
+): I18n {
   const i18n = createInstance();
   i18n.init({
     lng: languageCode,
@@ -24,5 +29,7 @@ export function createI18n(languageCode: LanguageCode): I18n {
     initAsync: false,
     interpolation: { escapeValue: false },
   });
+  // The built-in format follows the language, but separators follow the device region.
+  i18n.services.formatter?.add("number", (count) => groupDigits(String(count), groupSeparator));
   return i18n;
 }

@@ -12,7 +12,10 @@ export function I18nProvider({
   uses24HourClock,
   children,
 }: I18nProviderProps): ReactElement {
-  const i18n = useMemo(() => createI18n(languageCode), [languageCode]);
+  const i18n = useMemo(
+    () => createI18n(languageCode, groupSeparator),
+    [languageCode, groupSeparator],
+  );
   const locale = useMemo(
     () => ({ languageCode, decimalSeparator, groupSeparator, uses24HourClock }),
     [languageCode, decimalSeparator, groupSeparator, uses24HourClock],

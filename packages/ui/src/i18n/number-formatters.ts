@@ -27,10 +27,14 @@ const RATE_SIGNIFICANT_DIGIT_COUNT = 5;
 const MIN_RATE_FRACTION_DIGIT_COUNT = 2;
 const MIN_INTEGER_RATE = 1000;
 
+export function groupDigits(integerDigits: string, groupSeparator: string): string {
+  return integerDigits.replace(THOUSANDS_BOUNDARY, groupSeparator);
+}
+
 export function createNumberFormatters(locale: Locale): NumberFormatters {
   function formatNumber(decimalText: string): string {
     const [integerDigits = "", fractionDigits] = decimalText.split(".");
-    const groupedDigits = integerDigits.replace(THOUSANDS_BOUNDARY, locale.groupSeparator);
+    const groupedDigits = groupDigits(integerDigits, locale.groupSeparator);
     if (fractionDigits === undefined) {
       return groupedDigits;
     }

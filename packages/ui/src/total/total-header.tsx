@@ -1,5 +1,6 @@
 import type { Entry } from "@berapa/core/entries/entry";
 import type { ReactElement } from "react";
+import { useDateLabels } from "../entries/use-date-labels";
 import { useFormatters } from "../i18n/use-formatters";
 import { useTranslate } from "../i18n/use-translate";
 import { ScreenHeader } from "../shell/screen-header";
@@ -19,13 +20,14 @@ export function TotalHeader({
   onOpenMenu,
 }: TotalHeaderProps): ReactElement {
   const t = useTranslate();
-  const { formatShortDate, formatTime } = useFormatters();
+  const { formatTime } = useFormatters();
+  const { getShortDate } = useDateLabels(today);
   const title = t("common.tabs.total");
   if (oldestEntry === null) {
     return <ScreenHeader title={title} subtitle={t("total.subtitle")} />;
   }
   const { localDate, localTime } = oldestEntry;
-  const start = localDate === today ? formatTime(localTime) : formatShortDate(localDate);
+  const start = localDate === today ? formatTime(localTime) : getShortDate(localDate);
   return (
     <ScreenHeader
       title={title}

@@ -22,8 +22,8 @@ export const backup = {
   corruptSection: "Unreadable data",
   corrupt: {
     title: "Share the unreadable data",
-    subtitle_one: "{{count}} part was set aside, not deleted",
-    subtitle_other: "{{count}} parts were set aside, not deleted",
+    subtitle_one: "{{count, number}} part was set aside, not deleted",
+    subtitle_other: "{{count, number}} parts were set aside, not deleted",
   },
   progress: {
     exporting: "Preparing the file",
@@ -44,13 +44,13 @@ export const backup = {
     confirm: "Restore",
   },
   exported: {
-    title_one: "File prepared with {{formattedCount}} entry",
-    title_other: "File prepared with {{formattedCount}} entries",
+    title_one: "File prepared with {{count, number}} entry",
+    title_other: "File prepared with {{count, number}} entries",
     message: "You have a copy only if you saved or sent it.",
   },
   restored: {
-    title_one: "{{formattedCount}} entry restored",
-    title_other: "{{formattedCount}} entries restored",
+    title_one: "{{count, number}} entry restored",
+    title_other: "{{count, number}} entries restored",
     message: "You will find them in the Journal.",
   },
   outcomes: {

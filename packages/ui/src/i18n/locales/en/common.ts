@@ -36,8 +36,8 @@ export const common = {
     other: "Other",
   },
   category: "Category",
-  entryCount_one: "{{count}} entry",
-  entryCount_other: "{{count}} entries",
+  entryCount_one: "{{count, number}} entry",
+  entryCount_other: "{{count, number}} entries",
   entryRow: {
     edited: "edited",
     notConverted: "Not converted",

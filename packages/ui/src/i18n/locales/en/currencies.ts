@@ -16,8 +16,8 @@ export const currencies = {
   recent: "Recent",
   suggested: "Suggested",
   all: "All currencies",
-  matchCount_one: "{{count}} match",
-  matchCount_other: "{{count}} matches",
+  matchCount_one: "{{count, number}} match",
+  matchCount_other: "{{count, number}} matches",
   unitsPerHomeUnit: "{{rate}} per {{homeCurrency}}",
   homeUnitsPerUnit: "worth {{rate}} {{homeCurrency}}",
   noMatch: {

@@ -12,10 +12,11 @@ export const entry = {
   deleted: "Entry deleted",
   scanPrice: "Scan a price",
   unconverted: {
-    count_one: "{{count}} not converted",
-    count_other: "{{count}} not converted",
-    notice_one: "{{count}} entry is not converted yet. It will count once its rate arrives.",
+    count_one: "{{count, number}} not converted",
+    count_other: "{{count, number}} not converted",
+    notice_one:
+      "{{count, number}} entry is not converted yet. It will count once its rate arrives.",
     notice_other:
-      "{{count}} entries are not converted yet. They will count once their rates arrive.",
+      "{{count, number}} entries are not converted yet. They will count once their rates arrive.",
   },
 } as const;

@@ -28,8 +28,8 @@ export const scan = {
     dailyLimit: "Daily limit",
     remaining: "{{amount}} left of {{limitAmount}}",
     exceeded: "{{amount}} over the limit",
-    unconverted_one: "{{count}} entry not converted",
-    unconverted_other: "{{count}} entries not converted",
+    unconverted_one: "{{count, number}} entry not converted",
+    unconverted_other: "{{count, number}} entries not converted",
   },
   problems: {
     permissionUndetermined: {

@@ -26,8 +26,8 @@ export const settings = {
     subtitle: "Error log, with no prices in it",
     share: "Share the error log",
     noErrors: "No errors recorded",
-    errorCount_one: "{{count}} error recorded",
-    errorCount_other: "{{count}} errors recorded",
+    errorCount_one: "{{count, number}} error recorded",
+    errorCount_other: "{{count, number}} errors recorded",
   },
   version: "Berapa {{version}}",
   homeCurrency: {

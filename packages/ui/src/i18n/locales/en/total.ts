@@ -13,12 +13,12 @@ export const total = {
   },
   clear: {
     subtitle: "Delete this session’s entries",
-    title_one: "Clear {{count}} entry?",
-    title_other: "Clear {{count}} entries?",
+    title_one: "Clear {{count, number}} entry?",
+    title_other: "Clear {{count, number}} entries?",
     message: "Cleared entries leave your Journal too. To keep them, start a new session instead.",
     confirm: "Clear entries",
-    done_one: "{{count}} entry cleared",
-    done_other: "{{count}} entries cleared",
+    done_one: "{{count, number}} entry cleared",
+    done_other: "{{count, number}} entries cleared",
   },
   surcharge: {
     service: {
@@ -41,7 +41,7 @@ export const total = {
     subtitle: "Shares add up to exactly {{amount}}",
     people: "People",
     equalShare: "Each person pays",
-    share_one: "{{count}} person pays",
-    share_other: "{{count}} people each pay",
+    share_one: "{{count, number}} person pays",
+    share_other: "{{count, number}} people each pay",
   },
 } as const;

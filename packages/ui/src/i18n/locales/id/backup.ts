@@ -25,7 +25,7 @@ export const backup: Translation<typeof english> = {
   corruptSection: "Data tak terbaca",
   corrupt: {
     title: "Bagikan data tak terbaca",
-    subtitle_other: "{{count}} bagian disisihkan, tidak dihapus",
+    subtitle_other: "{{count, number}} bagian disisihkan, tidak dihapus",
   },
   progress: {
     exporting: "Menyiapkan file",
@@ -46,11 +46,11 @@ export const backup: Translation<typeof english> = {
     confirm: "Pulihkan",
   },
   exported: {
-    title_other: "File berisi {{formattedCount}} entri disiapkan",
+    title_other: "File berisi {{count, number}} entri disiapkan",
     message: "Anda punya salinannya hanya jika sudah menyimpan atau mengirimnya.",
   },
   restored: {
-    title_other: "{{formattedCount}} entri dipulihkan",
+    title_other: "{{count, number}} entri dipulihkan",
     message: "Anda bisa melihatnya di Jurnal.",
   },
   outcomes: {

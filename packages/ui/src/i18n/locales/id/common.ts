@@ -39,7 +39,7 @@ export const common: Translation<typeof english> = {
     other: "Lainnya",
   },
   category: "Kategori",
-  entryCount_other: "{{count}} entri",
+  entryCount_other: "{{count, number}} entri",
   entryRow: {
     edited: "diubah",
     notConverted: "Belum dikonversi",

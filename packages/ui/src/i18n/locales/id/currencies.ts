@@ -19,7 +19,7 @@ export const currencies: Translation<typeof english> = {
   recent: "Terakhir dipakai",
   suggested: "Disarankan",
   all: "Semua mata uang",
-  matchCount_other: "{{count}} hasil",
+  matchCount_other: "{{count, number}} hasil",
   unitsPerHomeUnit: "{{rate}} per {{homeCurrency}}",
   homeUnitsPerUnit: "senilai {{rate}} {{homeCurrency}}",
   noMatch: {

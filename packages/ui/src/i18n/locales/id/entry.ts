@@ -15,7 +15,8 @@ export const entry: Translation<typeof english> = {
   deleted: "Entri dihapus",
   scanPrice: "Pindai harga",
   unconverted: {
-    count_other: "{{count}} belum dikonversi",
-    notice_other: "{{count}} entri belum dikonversi dan akan dihitung setelah kurs tersedia.",
+    count_other: "{{count, number}} belum dikonversi",
+    notice_other:
+      "{{count, number}} entri belum dikonversi dan akan dihitung setelah kurs tersedia.",
   },
 };

@@ -10,7 +10,7 @@ export const result: Translation<typeof english> = {
   convertedAmount: "Dalam mata uang Anda",
   addToTotal: "Tambah ke total",
   notSaved: "Belum ditambahkan. Coba lagi.",
-  rateAge_other: "{{count}} hari lalu",
+  rateAge_other: "{{count, number}} hari lalu",
   customRate: "Kurs Anda",
   cardFee: "Termasuk biaya kartu {{percent}}",
   ratesUnavailable: "Kurs tidak tersedia — sambungkan internet sekali",

@@ -31,7 +31,7 @@ export const scan: Translation<typeof english> = {
     dailyLimit: "Batas harian",
     remaining: "Sisa {{amount}} dari {{limitAmount}}",
     exceeded: "{{amount}} di atas batas",
-    unconverted_other: "{{count}} entri belum dikonversi",
+    unconverted_other: "{{count, number}} entri belum dikonversi",
   },
   problems: {
     permissionUndetermined: {

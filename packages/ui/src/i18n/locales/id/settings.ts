@@ -29,7 +29,7 @@ export const settings: Translation<typeof english> = {
     subtitle: "Log kesalahan, tanpa harga",
     share: "Bagikan log kesalahan",
     noErrors: "Belum ada kesalahan",
-    errorCount_other: "{{count}} kesalahan tercatat",
+    errorCount_other: "{{count, number}} kesalahan tercatat",
   },
   version: "Berapa {{version}}",
   homeCurrency: {

@@ -16,10 +16,10 @@ export const total: Translation<typeof english> = {
   },
   clear: {
     subtitle: "Hapus semua entri sesi ini",
-    title_other: "Hapus {{count}} entri?",
+    title_other: "Hapus {{count, number}} entri?",
     message: "Entri juga dihapus dari Jurnal. Untuk menyimpannya, mulai sesi baru.",
     confirm: "Hapus entri",
-    done_other: "{{count}} entri dihapus",
+    done_other: "{{count, number}} entri dihapus",
   },
   surcharge: {
     service: {
@@ -42,6 +42,6 @@ export const total: Translation<typeof english> = {
     subtitle: "Semua bagian berjumlah tepat {{amount}}",
     people: "Orang",
     equalShare: "Tiap orang membayar",
-    share_other: "{{count}} orang, per orang",
+    share_other: "{{count, number}} orang, per orang",
   },
 };

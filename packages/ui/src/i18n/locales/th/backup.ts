@@ -24,7 +24,7 @@ export const backup: Translation<typeof english> = {
   corruptSection: "ข้อมูลที่อ่านไม่ได้",
   corrupt: {
     title: "แชร์ข้อมูลที่อ่านไม่ได้",
-    subtitle_other: "แยกเก็บไว้ {{count}} ส่วน โดยไม่ได้ลบ",
+    subtitle_other: "แยกเก็บไว้ {{count, number}} ส่วน โดยไม่ได้ลบ",
   },
   progress: {
     exporting: "กำลังเตรียมไฟล์",
@@ -45,11 +45,11 @@ export const backup: Translation<typeof english> = {
     confirm: "กู้คืน",
   },
   exported: {
-    title_other: "เตรียมไฟล์ {{formattedCount}} รายการแล้ว",
+    title_other: "เตรียมไฟล์ {{count, number}} รายการแล้ว",
     message: "คุณจะมีสำเนาก็ต่อเมื่อได้บันทึกหรือส่งไฟล์แล้ว",
   },
   restored: {
-    title_other: "กู้คืนแล้ว {{formattedCount}} รายการ",
+    title_other: "กู้คืนแล้ว {{count, number}} รายการ",
     message: "ดูได้ในประวัติ",
   },
   outcomes: {

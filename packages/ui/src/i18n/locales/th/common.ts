@@ -39,7 +39,7 @@ export const common: Translation<typeof english> = {
     other: "อื่นๆ",
   },
   category: "หมวดหมู่",
-  entryCount_other: "{{count}} รายการ",
+  entryCount_other: "{{count, number}} รายการ",
   entryRow: {
     edited: "แก้ไขแล้ว",
     notConverted: "ยังไม่ได้แปลง",

@@ -19,7 +19,7 @@ export const currencies: Translation<typeof english> = {
   recent: "ใช้ล่าสุด",
   suggested: "แนะนำ",
   all: "สกุลเงินทั้งหมด",
-  matchCount_other: "พบ {{count}} สกุลเงิน",
+  matchCount_other: "พบ {{count, number}} สกุลเงิน",
   unitsPerHomeUnit: "{{rate}} ต่อ {{homeCurrency}}",
   homeUnitsPerUnit: "เท่ากับ {{rate}} {{homeCurrency}}",
   noMatch: {

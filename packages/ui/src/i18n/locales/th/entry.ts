@@ -15,7 +15,7 @@ export const entry: Translation<typeof english> = {
   deleted: "ลบรายการแล้ว",
   scanPrice: "สแกนราคา",
   unconverted: {
-    count_other: "ยังไม่แปลง {{count}} รายการ",
-    notice_other: "ยังไม่ได้แปลง {{count}} รายการ จะนับรวมเมื่อมีอัตราแลกเปลี่ยน",
+    count_other: "ยังไม่แปลง {{count, number}} รายการ",
+    notice_other: "ยังไม่ได้แปลง {{count, number}} รายการ จะนับรวมเมื่อมีอัตราแลกเปลี่ยน",
   },
 };

@@ -10,7 +10,7 @@ export const result: Translation<typeof english> = {
   convertedAmount: "เป็นเงินของคุณ",
   addToTotal: "เพิ่มในยอดรวม",
   notSaved: "ยังไม่ได้เพิ่ม ลองอีกครั้ง",
-  rateAge_other: "{{count}} วันที่แล้ว",
+  rateAge_other: "{{count, number}} วันที่แล้ว",
   customRate: "อัตราของคุณ",
   cardFee: "รวมค่าธรรมเนียมบัตร {{percent}}",
   ratesUnavailable: "ไม่มีอัตราแลกเปลี่ยน — เชื่อมต่อเน็ตสักครั้ง",

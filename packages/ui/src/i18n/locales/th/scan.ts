@@ -31,7 +31,7 @@ export const scan: Translation<typeof english> = {
     dailyLimit: "วงเงินรายวัน",
     remaining: "เหลือ {{amount}} จาก {{limitAmount}}",
     exceeded: "เกินวงเงิน {{amount}}",
-    unconverted_other: "ยังไม่ได้แปลง {{count}} รายการ",
+    unconverted_other: "ยังไม่ได้แปลง {{count, number}} รายการ",
   },
   problems: {
     permissionUndetermined: {

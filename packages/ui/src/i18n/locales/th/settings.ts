@@ -29,7 +29,7 @@ export const settings: Translation<typeof english> = {
     subtitle: "บันทึกข้อผิดพลาด โดยไม่มีราคา",
     share: "แชร์บันทึกข้อผิดพลาด",
     noErrors: "ยังไม่มีข้อผิดพลาด",
-    errorCount_other: "พบข้อผิดพลาด {{count}} ครั้ง",
+    errorCount_other: "พบข้อผิดพลาด {{count, number}} ครั้ง",
   },
   version: "Berapa {{version}}",
   homeCurrency: {

@@ -16,10 +16,10 @@ export const total: Translation<typeof english> = {
   },
   clear: {
     subtitle: "ลบทุกรายการในรอบนี้",
-    title_other: "ล้าง {{count}} รายการไหม",
+    title_other: "ล้าง {{count, number}} รายการไหม",
     message: "รายการจะถูกลบจากประวัติด้วย หากต้องการเก็บไว้ ให้เริ่มรอบใหม่แทน",
     confirm: "ล้างรายการ",
-    done_other: "ล้าง {{count}} รายการแล้ว",
+    done_other: "ล้าง {{count, number}} รายการแล้ว",
   },
   surcharge: {
     service: {
@@ -42,6 +42,6 @@ export const total: Translation<typeof english> = {
     subtitle: "รวมกันได้ {{amount}} พอดี",
     people: "จำนวนคน",
     equalShare: "จ่ายคนละ",
-    share_other: "{{count}} คน จ่ายคนละ",
+    share_other: "{{count, number}} คน จ่ายคนละ",
   },
 };

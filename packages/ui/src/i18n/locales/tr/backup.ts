@@ -25,8 +25,8 @@ export const backup: Translation<typeof english> = {
   corruptSection: "Okunamayan veriler",
   corrupt: {
     title: "Okunamayan verileri paylaş",
-    subtitle_one: "{{count}} parça silinmeden ayrıldı",
-    subtitle_other: "{{count}} parça silinmeden ayrıldı",
+    subtitle_one: "{{count, number}} parça silinmeden ayrıldı",
+    subtitle_other: "{{count, number}} parça silinmeden ayrıldı",
   },
   progress: {
     exporting: "Dosya hazırlanıyor",
@@ -47,13 +47,13 @@ export const backup: Translation<typeof english> = {
     confirm: "Geri yükle",
   },
   exported: {
-    title_one: "{{formattedCount}} kayıtlık dosya hazırlandı",
-    title_other: "{{formattedCount}} kayıtlık dosya hazırlandı",
+    title_one: "{{count, number}} kayıtlık dosya hazırlandı",
+    title_other: "{{count, number}} kayıtlık dosya hazırlandı",
     message: "Yalnızca kaydettiyseniz veya gönderdiyseniz bir kopyanız var.",
   },
   restored: {
-    title_one: "{{formattedCount}} kayıt geri yüklendi",
-    title_other: "{{formattedCount}} kayıt geri yüklendi",
+    title_one: "{{count, number}} kayıt geri yüklendi",
+    title_other: "{{count, number}} kayıt geri yüklendi",
     message: "Defter’de bulabilirsiniz.",
   },
   outcomes: {

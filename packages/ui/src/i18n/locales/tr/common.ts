@@ -39,8 +39,8 @@ export const common: Translation<typeof english> = {
     other: "Diğer",
   },
   category: "Kategori",
-  entryCount_one: "{{count}} kayıt",
-  entryCount_other: "{{count}} kayıt",
+  entryCount_one: "{{count, number}} kayıt",
+  entryCount_other: "{{count, number}} kayıt",
   entryRow: {
     edited: "düzenlendi",
     notConverted: "Çevrilmedi",

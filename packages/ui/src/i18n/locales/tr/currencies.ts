@@ -19,8 +19,8 @@ export const currencies: Translation<typeof english> = {
   recent: "Son kullanılanlar",
   suggested: "Önerilenler",
   all: "Tüm para birimleri",
-  matchCount_one: "{{count}} sonuç",
-  matchCount_other: "{{count}} sonuç",
+  matchCount_one: "{{count, number}} sonuç",
+  matchCount_other: "{{count, number}} sonuç",
   unitsPerHomeUnit: "{{homeCurrency}} başına {{rate}}",
   homeUnitsPerUnit: "{{rate}} {{homeCurrency}} değerinde",
   noMatch: {

@@ -15,9 +15,9 @@ export const entry: Translation<typeof english> = {
   deleted: "Kayıt silindi",
   scanPrice: "Fiyat tara",
   unconverted: {
-    count_one: "{{count}} kayıt çevrilmedi",
-    count_other: "{{count}} kayıt çevrilmedi",
-    notice_one: "{{count}} kayıt henüz çevrilmedi. Kur gelince hesaba katılacak.",
-    notice_other: "{{count}} kayıt henüz çevrilmedi. Kur gelince hesaba katılacak.",
+    count_one: "{{count, number}} kayıt çevrilmedi",
+    count_other: "{{count, number}} kayıt çevrilmedi",
+    notice_one: "{{count, number}} kayıt henüz çevrilmedi. Kur gelince hesaba katılacak.",
+    notice_other: "{{count, number}} kayıt henüz çevrilmedi. Kur gelince hesaba katılacak.",
   },
 };

@@ -31,8 +31,8 @@ export const scan: Translation<typeof english> = {
     dailyLimit: "Günlük limit",
     remaining: "{{limitAmount}} limitten {{amount}} kaldı",
     exceeded: "Limit {{amount}} aşıldı",
-    unconverted_one: "{{count}} kayıt çevrilmedi",
-    unconverted_other: "{{count}} kayıt çevrilmedi",
+    unconverted_one: "{{count, number}} kayıt çevrilmedi",
+    unconverted_other: "{{count, number}} kayıt çevrilmedi",
   },
   problems: {
     permissionUndetermined: {

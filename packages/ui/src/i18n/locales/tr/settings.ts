@@ -29,8 +29,8 @@ export const settings: Translation<typeof english> = {
     subtitle: "Fiyat içermeyen hata günlüğü",
     share: "Hata günlüğünü paylaş",
     noErrors: "Kayıtlı hata yok",
-    errorCount_one: "{{count}} hata kaydedildi",
-    errorCount_other: "{{count}} hata kaydedildi",
+    errorCount_one: "{{count, number}} hata kaydedildi",
+    errorCount_other: "{{count, number}} hata kaydedildi",
   },
   version: "Berapa {{version}}",
   homeCurrency: {

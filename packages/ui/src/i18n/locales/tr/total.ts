@@ -16,12 +16,12 @@ export const total: Translation<typeof english> = {
   },
   clear: {
     subtitle: "Bu listenin kayıtlarını siler",
-    title_one: "{{count}} kayıt silinsin mi?",
-    title_other: "{{count}} kayıt silinsin mi?",
+    title_one: "{{count, number}} kayıt silinsin mi?",
+    title_other: "{{count, number}} kayıt silinsin mi?",
     message: "Kayıtlar Defter’den de silinir. Saklamak için yeni liste başlatın.",
     confirm: "Kayıtları sil",
-    done_one: "{{count}} kayıt silindi",
-    done_other: "{{count}} kayıt silindi",
+    done_one: "{{count, number}} kayıt silindi",
+    done_other: "{{count, number}} kayıt silindi",
   },
   surcharge: {
     service: {
@@ -44,7 +44,7 @@ export const total: Translation<typeof english> = {
     subtitle: "Payların toplamı tam {{amount}}",
     people: "Kişi",
     equalShare: "Kişi başı",
-    share_one: "{{count}} kişi öder",
-    share_other: "{{count}} kişinin her biri öder",
+    share_one: "{{count, number}} kişi öder",
+    share_other: "{{count, number}} kişinin her biri öder",
   },
 };
