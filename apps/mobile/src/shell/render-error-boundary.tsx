@@ -1,11 +1,14 @@
 import { logError } from "@berapa/client/diagnostics/log-error";
 import { RenderErrorView } from "@berapa/ui/recovery/recovery-views";
-import { Component, type PropsWithChildren, type ReactNode } from "react";
+import { Component, type ComponentProps, type ReactNode } from "react";
 import { AppUiProvider } from "./app-ui-provider";
 
 type BoundaryState = { hasError: boolean };
 
-export class RenderErrorBoundary extends Component<PropsWithChildren, BoundaryState> {
+export class RenderErrorBoundary extends Component<
+  ComponentProps<typeof AppUiProvider>,
+  BoundaryState
+> {
   override state: BoundaryState = { hasError: false };
 
   static getDerivedStateFromError(): BoundaryState {
@@ -21,7 +24,7 @@ export class RenderErrorBoundary extends Component<PropsWithChildren, BoundarySt
       return this.props.children;
     }
     return (
-      <AppUiProvider>
+      <AppUiProvider language={this.props.language} appearance={this.props.appearance}>
         <RenderErrorView onRetry={() => this.setState({ hasError: false })} />
       </AppUiProvider>
     );

@@ -27,12 +27,9 @@ function AppLauncher(): ReactNode {
     return null;
   }
   if (status === "ready") {
-    // This boundary is below the stores, so that a render error interrupts no write.
     return (
       <AppStoresContext value={stores}>
-        <RenderErrorBoundary>
-          <LoadedApp storageFailure={storageFailure} />
-        </RenderErrorBoundary>
+        <LoadedApp storageFailure={storageFailure} />
       </AppStoresContext>
     );
   }
@@ -48,10 +45,13 @@ function AppLauncher(): ReactNode {
 
 function LoadedApp({ storageFailure }: { storageFailure: StorageFailure | null }): ReactElement {
   const { language, appearance } = useSettings();
+  // This boundary is below the stores, so that a render error interrupts no write.
   return (
-    <AppUiProvider language={language} appearance={appearance}>
-      <RootNavigator />
-      <StorageAlerts failure={storageFailure} />
-    </AppUiProvider>
+    <RenderErrorBoundary language={language} appearance={appearance}>
+      <AppUiProvider language={language} appearance={appearance}>
+        <RootNavigator />
+        <StorageAlerts failure={storageFailure} />
+      </AppUiProvider>
+    </RenderErrorBoundary>
   );
 }

@@ -1,16 +1,12 @@
 import { getCurrencyName } from "@berapa/core/currencies/currency-names";
-import { getCurrencySymbol } from "@berapa/core/currencies/currency-table";
 import { getMarketDisplayRate } from "@berapa/core/money/display-rate";
 import type { RateSet } from "@berapa/core/rates/rate-set";
 import type { ReactElement } from "react";
 import { useLocale } from "../i18n/locale";
 import { useFormatters } from "../i18n/use-formatters";
 import { useTranslate } from "../i18n/use-translate";
-import { IconTile } from "../primitives/icon-tile";
 import { RadioRow } from "../primitives/radio-row";
-
-/** Symbols that IBM Plex Sans lacks: Armenian, Arabic, Bengali and Khmer ones, manat and lari. */
-const UNSUPPORTED_SYMBOL = /[\u058f\u060b\u0621-\u064a\u09f3\u17db\u20bc\u20be]/;
+import { CurrencyTile } from "./currency-tile";
 
 type CurrencyRowProps = {
   currencyCode: string;
@@ -30,7 +26,6 @@ export function CurrencyRow({
   const t = useTranslate();
   const { languageCode } = useLocale();
   const { formatRate } = useFormatters();
-  const symbol = getCurrencySymbol(currencyCode);
 
   function formatSubtitle(): string {
     const displayRate = getMarketDisplayRate(currencyCode, homeCurrency, rateSet);
@@ -47,7 +42,7 @@ export function CurrencyRow({
     <RadioRow
       title={getCurrencyName(currencyCode, languageCode)}
       subtitle={formatSubtitle()}
-      leading={<IconTile text={UNSUPPORTED_SYMBOL.test(symbol) ? currencyCode : symbol} />}
+      leading={<CurrencyTile currencyCode={currencyCode} />}
       isSelected={isSelected}
       onPress={() => onSelect(currencyCode)}
     />

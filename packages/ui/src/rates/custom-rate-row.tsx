@@ -1,11 +1,10 @@
-import { getCurrencySymbol } from "@berapa/core/currencies/currency-table";
 import type { CustomRate } from "@berapa/core/money/conversion-terms";
 import { compareCustomRate, getCustomDisplayRate } from "@berapa/core/rates/compare-custom-rate";
 import type { RateSet } from "@berapa/core/rates/rate-set";
 import type { ReactElement } from "react";
+import { CurrencyTile } from "../currencies/currency-tile";
 import { useFormatters } from "../i18n/use-formatters";
 import { useTranslate } from "../i18n/use-translate";
-import { IconTile } from "../primitives/icon-tile";
 import { ListRow } from "../primitives/list-row";
 import { useComparisonText } from "./use-comparison-text";
 
@@ -32,8 +31,8 @@ export function CustomRateRow({
   return (
     <ListRow
       leading={
-        <IconTile
-          text={getCurrencySymbol(receivedCurrency)}
+        <CurrencyTile
+          currencyCode={receivedCurrency}
           tone={comparison.status === "implausible" ? "warning" : "primary"}
         />
       }
