@@ -43,7 +43,7 @@ function findStandaloneMarkTokens(tokens: Token[], expressions: PriceExpression[
   return tokens.filter((token, index) => {
     const [previous, next] = [tokens[index - 1], tokens[index + 1]];
     const isPartOfWord =
-      (previous?.kind === "word" && areContiguous(previous, token)) ||
+      ((previous?.kind === "word" || previous?.text === "'") && areContiguous(previous, token)) ||
       (next?.kind === "word" && areContiguous(token, next));
     // A line that holds nothing else, such as "TRY", is not a sentence.
     const isOnlyWord =

@@ -121,6 +121,22 @@ function isOutrankedTarget(
   );
 }
 
+/** True for a plain number that has a formatted price to its right, as on a row of a receipt. */
+function isInItemColumn(
+  { expression, box }: PriceCandidate,
+  candidates: PriceCandidate[],
+): boolean {
+  return (
+    !hasPriceFormat(expression) &&
+    candidates.some(
+      (price) =>
+        hasPriceFormat(price.expression) &&
+        price.box.x > box.x &&
+        Math.abs(price.box.y - box.y) < box.height / 2,
+    )
+  );
+}
+
 /** True when `other` is nearer to the center and may look smaller only through perspective. */
 function isPossibleTarget(
   other: PriceCandidate,
@@ -156,7 +172,10 @@ export function findDominantCandidate(
   }
   const tiedCandidates = [
     ...tallestCandidates.filter((other) => !isClearlyMoreCentral(selected, other, framingBox)),
-    ...candidates.filter((other) => isOutrankedTarget(other, selected, framingBox)),
+    ...candidates.filter(
+      (other) =>
+        isOutrankedTarget(other, selected, framingBox) && !isInItemColumn(other, candidates),
+    ),
     ...candidates.filter((other) => isPossibleTarget(other, selected, framingBox)),
     ...(formattedPrice && isPartOfName(selected) ? [formattedPrice] : []),
   ];

@@ -102,6 +102,11 @@ describe("ranking", () => {
     );
   });
 
+  it("ignores a central plain number on the row of a price", () => {
+    const lines = [createLine("600"), createLine("35 TL", { centerX: 530 })];
+    expect(readLines(lines).amount).toBe("35");
+  });
+
   it("ranks a struck-through price lower", () => {
     const formerPrice = updateCharacters(createLine("120 TL"), "120", { defect: "struckThrough" });
     expect(readLines([formerPrice, createLine("99 TL", BOTTOM_ROW)]).amount).toBe("99");
@@ -162,6 +167,13 @@ describe("confidence and defects", () => {
 
   it.each(["9", "179 TL/kg"])("rejects %j alone in small print", (text) => {
     expect(readLines([createLine(text, SMALL_PRINT)]).reason).toBe("noPrice");
+  });
+
+  it("rejects a plain number beside much taller text", () => {
+    expect(
+      readLines([createLine("7", { centerY: 50, height: 30 }), createLine("S", { height: 90 })])
+        .reason,
+    ).toBe("noPrice");
   });
 
   it("rejects a lone struck-through price", () => {

@@ -12,6 +12,8 @@ export const MIN_DIGIT_CONFIDENCE = 0.8;
 
 /** A fraction of the height of the framing box. */
 const MAX_SMALL_PRINT_HEIGHT = 0.08;
+/** A fraction of the height of the tallest text in the framing box. */
+const MAX_SMALL_PRINT_RATIO = 0.45;
 
 /** Over all lines. More text than this is a page, not a price, and is rejected unparsed. */
 const MAX_TEXT_LENGTH = 2000;
@@ -32,9 +34,9 @@ export type SelectPriceInput = {
 
 function findRecognitionFault(
   candidate: PriceCandidate,
-  framingBox: Rectangle,
-  sourceCurrency: string,
+  input: SelectPriceInput,
 ): RejectionReason | null {
+  const { framingBox, sourceCurrency } = input;
   const { digits, box } = candidate;
   const defect = digits.find((digit) => digit.defect !== null)?.defect;
   if (defect) {
@@ -49,7 +51,7 @@ function findRecognitionFault(
   if (isUncertain) {
     return "lowConfidence";
   }
-  return isSmallPrint(candidate, framingBox) ? "noPrice" : null;
+  return isSmallPrint(candidate, input) ? "noPrice" : null;
 }
 
 /** A mark that agrees with `sourceCurrency` changes nothing, so its confidence does not matter. */
@@ -64,11 +66,20 @@ function hasUncertainCurrency(
 }
 
 /** A tiny plain number or unit price is selected only when the main price was not recognized. */
-function isSmallPrint(candidate: PriceCandidate, framingBox: Rectangle): boolean {
-  const isMainPriceFormat =
-    hasPriceFormat(candidate.expression) && !isSecondaryPrice(candidate.expression);
+function isSmallPrint(candidate: PriceCandidate, { lines, framingBox }: SelectPriceInput): boolean {
+  const { expression } = candidate;
+  const digitHeight = getDigitHeight(candidate);
+  const isTiny = digitHeight < MAX_SMALL_PRINT_HEIGHT * framingBox.height;
+  if (hasPriceFormat(expression)) {
+    return isTiny && isSecondaryPrice(expression);
+  }
+  const characters = lines.flatMap((line) => line.characters);
   return (
-    !isMainPriceFormat && getDigitHeight(candidate) < MAX_SMALL_PRINT_HEIGHT * framingBox.height
+    isTiny ||
+    characters.some(
+      ({ box }) =>
+        digitHeight < MAX_SMALL_PRINT_RATIO * box.height && isCenterInside(box, framingBox),
+    )
   );
 }
 
@@ -76,7 +87,8 @@ function isSmallPrint(candidate: PriceCandidate, framingBox: Rectangle): boolean
  * Reads the price that `framingBox` is aimed at. The candidate is selected before it is checked,
  * so an unreadable dominant number causes a rejection and never yields to a smaller one.
  */
-export function selectPrice({ lines, framingBox, sourceCurrency }: SelectPriceInput): PriceReading {
+export function selectPrice(input: SelectPriceInput): PriceReading {
+  const { lines, framingBox, sourceCurrency } = input;
   const textLength = lines.reduce((length, line) => length + line.text.length, 0);
   const candidates =
     textLength > MAX_TEXT_LENGTH ? [] : findCandidates(lines, framingBox, sourceCurrency);
@@ -87,6 +99,6 @@ export function selectPrice({ lines, framingBox, sourceCurrency }: SelectPriceIn
   if (!selectedCandidate) {
     return { status: "rejected", reason: "multiplePrices" };
   }
-  const reason = findRecognitionFault(selectedCandidate, framingBox, sourceCurrency);
+  const reason = findRecognitionFault(selectedCandidate, input);
   return reason ? { status: "rejected", reason } : selectedCandidate.reading;
 }

@@ -2,6 +2,7 @@ import type { Size } from "@berapa/core/recognition/geometry";
 import type { CharacterDefect } from "@berapa/core/recognition/text-recognizer";
 import type { Region } from "../image/region";
 import type { NumberLayout } from "../layout/number-layout";
+import { hasOversizedCents } from "./has-oversized-cents";
 import { hasUndersizedDigit } from "./has-undersized-digit";
 import { isBlurred } from "./is-blurred";
 import { isCutOff } from "./is-cut-off";
@@ -21,5 +22,5 @@ export function findDefect(
   if (isStruckThrough(layout.patch)) {
     return "struckThrough";
   }
-  return hasUndersizedDigit(layout) ? "partlyRead" : null;
+  return hasUndersizedDigit(layout) || hasOversizedCents(layout) ? "partlyRead" : null;
 }

@@ -1,9 +1,11 @@
+import { getParserText } from "@berapa/core/price-parsing/parser-text";
 import { expandBounds } from "../image/bounds";
 import type { NumberLayout } from "../layout/number-layout";
 import { getText, isDigit, type Reading } from "../recognition/line-character";
 import { type Crop, type LineSource, readCharacters } from "../recognition/read-characters";
 
 const LEADING_SHORT_NUMBER = /^[.,]?\d{2,3}\D*$/;
+const LOOKALIKE_WITH_CENTS = /[OIl][⁰¹²³⁴-⁹]{2}/;
 
 /** In digit heights: room for digits up to 2.5 times as tall, aligned at the top or the bottom. */
 const SURROUNDINGS = { x: 2.5, y: 1.2 };
@@ -20,7 +22,11 @@ export async function followsTallerDigit(
     return false;
   }
   const surroundings = { ...expandBounds(bounds, SURROUNDINGS), right: bounds.right };
-  const [first, ...rest] = (await readCharacters(source, surroundings, CROP)).filter(isDigit);
+  const reading = await readCharacters(source, surroundings, CROP);
+  if (LOOKALIKE_WITH_CENTS.test(getParserText(reading))) {
+    return true;
+  }
+  const [first, ...rest] = reading.filter(isDigit);
   if (
     first === undefined ||
     first.x >= bounds.left ||

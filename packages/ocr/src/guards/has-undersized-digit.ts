@@ -1,5 +1,5 @@
-import { findMaximum } from "@berapa/core/price-selection/find-maximum";
-import { type Bounds, containsX, getHeight } from "../image/bounds";
+import { type Bounds, getHeight } from "../image/bounds";
+import { findDigitGlyph } from "../layout/find-digit-glyph";
 import type { NumberLayout } from "../layout/number-layout";
 import { getFullSizeDigits } from "../recognition/line-character";
 
@@ -17,12 +17,7 @@ const CENTS_DIGIT_COUNT = 2;
  */
 export function hasUndersizedDigit({ characters, glyphs }: NumberLayout): boolean {
   const digits = getFullSizeDigits(characters);
-  const digitGlyphs = digits.map(({ x }) =>
-    findMaximum(
-      glyphs.filter((glyph) => containsX(glyph, x)),
-      getHeight,
-    ),
-  );
+  const digitGlyphs = digits.map((digit) => findDigitGlyph(glyphs, digit));
   const [first, last] = [digitGlyphs[0], digitGlyphs.at(-1)];
   if (first && last && isSmaller(first, last, MAX_LEADING_GLYPH_HEIGHT)) {
     return true;

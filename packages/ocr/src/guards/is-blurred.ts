@@ -1,4 +1,4 @@
-import { containsX, getCenterX, getHeight, getHorizontalGap, getWidth } from "../image/bounds";
+import { type Bounds, getHeight, getHorizontalGap, getWidth } from "../image/bounds";
 import { getMedian } from "../image/statistics";
 import type { NumberLayout, NumberPatch } from "../layout/number-layout";
 import { isDigit } from "../recognition/line-character";
@@ -29,17 +29,23 @@ export function isBlurred(layout: NumberLayout): boolean {
   return edgeWidth > getMaxEdgeWidth(layout);
 }
 
-function getMaxEdgeWidth({ characters, glyphs, bounds, digitHeight }: NumberLayout): number {
-  const hasSmallNeighbor = glyphs.some(
-    (glyph) =>
-      !containsX(bounds, getCenterX(glyph)) &&
-      getHeight(glyph) < MAX_SMALL_GLYPH_HEIGHT * digitHeight &&
-      getHorizontalGap(glyph, bounds) < MAX_SMALL_GLYPH_GAP * digitHeight,
-  );
-  if (hasSmallNeighbor) {
+function getMaxEdgeWidth(layout: NumberLayout): number {
+  if (layout.glyphs.some((glyph) => mayBeSmallNeighbor(glyph, layout))) {
     return MAX_EDGE_WIDTH_BESIDE_SMALL_GLYPH;
   }
-  return characters.every(isDigit) ? MAX_EDGE_WIDTH : MAX_EDGE_WIDTH_WITH_SEPARATOR;
+  return layout.characters.every(isDigit) ? MAX_EDGE_WIDTH : MAX_EDGE_WIDTH_WITH_SEPARATOR;
+}
+
+/** True for a small glyph beside the digits, and for a shape in which one has merged with them. */
+function mayBeSmallNeighbor(glyph: Bounds, { bounds, digitHeight }: NumberLayout): boolean {
+  if (glyph.left >= bounds.left && glyph.right <= bounds.right) {
+    return false;
+  }
+  const gap = getHorizontalGap(glyph, bounds) / digitHeight;
+  return (
+    gap < 0 ||
+    (gap < MAX_SMALL_GLYPH_GAP && getHeight(glyph) < MAX_SMALL_GLYPH_HEIGHT * digitHeight)
+  );
 }
 
 /** The pixels that the steepest gradient of the band would need to cross the band's whole range. */

@@ -3,14 +3,13 @@ import {
   type Bounds,
   containsX,
   expandBounds,
-  getCenterY,
   getHorizontalGap,
   getWidth,
   uniteBounds,
 } from "../image/bounds";
 import { createSubregion, getCorners, type Region } from "../image/region";
 import { FOREGROUND_THRESHOLD } from "../layout/extract-foreground";
-import type { NumberLayout } from "../layout/number-layout";
+import type { NumberLayout, NumberPatch } from "../layout/number-layout";
 import { getText } from "../recognition/line-character";
 
 // The blank that must lie between the text and a side of the frame, in digit heights. It is about
@@ -97,14 +96,17 @@ function isSeparator(glyph: Bounds, { bounds, digitHeight }: NumberLayout): bool
 
 /** True for a short number that some shape precedes, which may be part of a taller digit. */
 function mayBeCents({ characters, digitHeight, patch }: NumberLayout, frameSize: Size): boolean {
-  const rowOffset = Math.round(getCenterY(patch.digitBounds)) * patch.width;
-  const valuesBefore = Array.from(
-    { length: patch.digitBounds.left - 1 },
-    (_, x) => patch.values[rowOffset + x] ?? 0,
-  );
-  return (
-    /^\d{2,3}$/.test(getText(characters)) &&
-    digitHeight < MAX_CENTS_HEIGHT * frameSize.height &&
-    valuesBefore.some((value) => value > FOREGROUND_THRESHOLD)
-  );
+  const isShort = /^\d{2,3}$/.test(getText(characters));
+  return isShort && digitHeight < MAX_CENTS_HEIGHT * frameSize.height && hasForegroundBefore(patch);
+}
+
+function hasForegroundBefore({ values, width, digitBounds }: NumberPatch): boolean {
+  for (let y = digitBounds.top; y < digitBounds.bottom; y++) {
+    for (let x = 0; x < digitBounds.left - 1; x++) {
+      if ((values[y * width + x] ?? 0) > FOREGROUND_THRESHOLD) {
+        return true;
+      }
+    }
+  }
+  return false;
 }

@@ -5,10 +5,8 @@ import { getMedian } from "./statistics";
 
 export const PLANE_COUNT = 3;
 
-// An RGBA pixel as a little-endian integer is 0xAABBGGRR.
+/** An RGBA pixel as a little-endian integer is 0xAABBGGRR. */
 const PLANE_SHIFTS = [16, 8, 0];
-const BLUE_RED_MASK = 0xff00ff;
-const GREEN_MASK = 0x00ff00;
 
 /** The interpolation weights of a pixel sum to this. Weighted blue and red then fit in 31 bits. */
 const WEIGHT_SUM = 128;
@@ -72,15 +70,15 @@ export function sampleRegion(frame: Frame, region: Region, { width, height }: Si
       const pixel01 = pixels[pixelIndex + rowLength] ?? 0;
       const pixel11 = pixels[pixelIndex + rowLength + 1] ?? 0;
       const blueAndRed =
-        (pixel00 & BLUE_RED_MASK) * weight00 +
-        (pixel10 & BLUE_RED_MASK) * weight10 +
-        (pixel01 & BLUE_RED_MASK) * weight01 +
-        (pixel11 & BLUE_RED_MASK) * weight11;
+        (pixel00 & 0xff00ff) * weight00 +
+        (pixel10 & 0xff00ff) * weight10 +
+        (pixel01 & 0xff00ff) * weight01 +
+        (pixel11 & 0xff00ff) * weight11;
       const green =
-        (pixel00 & GREEN_MASK) * weight00 +
-        (pixel10 & GREEN_MASK) * weight10 +
-        (pixel01 & GREEN_MASK) * weight01 +
-        (pixel11 & GREEN_MASK) * weight11;
+        (pixel00 & 0x00ff00) * weight00 +
+        (pixel10 & 0x00ff00) * weight10 +
+        (pixel01 & 0x00ff00) * weight01 +
+        (pixel11 & 0x00ff00) * weight11;
       values[index] = ((blueAndRed >> 16) - MID_GRAY) / MID_GRAY;
       values[index + planeLength] = ((green >> 8) - MID_GRAY) / MID_GRAY;
       values[index + 2 * planeLength] = ((blueAndRed & 0xffff) - MID_GRAY) / MID_GRAY;

@@ -18,6 +18,7 @@ const MAX_DIGIT_WIDTH = 0.7;
 /** The foot of a 1 lies below the measured rows. */
 const FOOT_SERIF_WIDTH = 0.1;
 const MIN_EXCESS_GAP = 0.22;
+const NARROWEST_NORMAL_GAP = 0.08;
 /** Stands in for the other gaps of a number that has only two digits. */
 const WIDEST_NORMAL_GAP = 0.26;
 
@@ -45,7 +46,7 @@ export function findDigitAfterUnreadGap(layout: NumberLayout): LineCharacter | u
     return undefined;
   }
   // Widely spaced digits have wide spaces too.
-  const normalGap = secondWidest?.gapWidth ?? WIDEST_NORMAL_GAP;
+  const normalGap = Math.max(NARROWEST_NORMAL_GAP, secondWidest?.gapWidth ?? WIDEST_NORMAL_GAP);
   const separatorGap = steps.find(({ hasSeparator }) => hasSeparator)?.gapWidth ?? 0;
   const minUnreadGap = Math.max(
     normalGap + MIN_EXCESS_GAP,

@@ -1,7 +1,6 @@
 import type { Frame } from "@berapa/core/recognition/text-recognizer";
 import {
   type Bounds,
-  containsX,
   containsY,
   expandBounds,
   getCenterY,
@@ -100,7 +99,7 @@ function extendRows(rows: Bounds, glyphs: readonly Bounds[]): Bounds {
   const limits = expandBounds(rows, MAX_TALL_DIGIT_MARGINS);
   const tallDigits = glyphs.filter(
     (glyph) =>
-      containsX(glyph, rows.left) &&
+      getHorizontalGap(glyph, rows) <= 0 &&
       getHeight(glyph) > MAX_DIGIT_HEIGHT * getHeight(rows) &&
       getWidth(glyph) < getHeight(glyph) &&
       isInside(glyph, limits),

@@ -109,12 +109,16 @@ function isLeading(vote: Vote, votes: readonly Vote[]): boolean {
 /** Of the votes for the leading amount, one that saw a defect or a mark beats one that missed it. */
 function selectVote(votes: readonly Vote[]): Vote | undefined {
   const leadingVotes = votes.filter((vote) => isLeading(vote, votes));
-  const isValidTwice = leadingVotes.filter(({ isValid }) => isValid).length >= 2;
+  // A single valid reading may only have missed the text that makes the others ambiguous.
+  const validVotes = leadingVotes.filter(({ isValid }) => isValid);
+  const maxLength = Math.max(...leadingVotes.map(countGlyphs));
+  const isLineValid =
+    validVotes.length >= 2 || validVotes.some((vote) => countGlyphs(vote) === maxLength);
   const preferences: ((vote: Vote) => boolean)[] = [
     ({ confidence }) => confidence >= MIN_DIGIT_CONFIDENCE,
     ({ reading }) => reading.some(({ defect }) => defect !== null),
     (vote) => hasConfirmedMarks(vote, votes),
-    ({ isValid }) => isValid === isValidTwice,
+    ({ isValid }) => isValid === isLineValid,
     ({ marks }) => marks !== "",
   ];
   const preferredVotes = preferences.reduce(
@@ -123,6 +127,10 @@ function selectVote(votes: readonly Vote[]): Vote | undefined {
     leadingVotes,
   );
   return findMaximum(preferredVotes, ({ confidence }) => confidence);
+}
+
+function countGlyphs({ reading }: Vote): number {
+  return reading.filter(({ text }) => text !== " ").length;
 }
 
 function hasConfirmedMarks(vote: Vote, votes: readonly Vote[]): boolean {

@@ -15,7 +15,7 @@ const MIN_STRETCH = 1.2;
 const MIN_RAISE = 0.1;
 const MIN_LETTER_CONFIDENCE = 0.7;
 
-const SMALL_DIGITS = /^[., ]*(\d ?[\dOo]|[Oo]\d)/;
+const SMALL_DIGITS = /^[., ]*(\d ?[\dOo]|[Oo]\d)(?![Oo]\p{L})/u;
 const LETTERS = /^(?![Oo]+$)[\p{L}%/. ]+$/u;
 
 /** Smaller text beside a number. "unreadable" is raised like cents, but is not digits or letters. */
