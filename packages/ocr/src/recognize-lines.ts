@@ -17,8 +17,8 @@ const SECOND_DETECTION_SIDE = 448;
 
 /** A region lower than this fraction of a price's digits holds no text that could compete. */
 const MIN_COMPETING_HEIGHT = 0.9;
-/** Bounds the time spent on a full page of text. */
-const MAX_LINE_COUNT = 30;
+/** The summed width of the lines to read, each in its own height. More than this is a page. */
+const MAX_TEXT_LENGTH = 100;
 const MIN_MAIN_PRICE_DIGIT_COUNT = 3;
 /** A region this many times as wide as a known line holds more text than it. */
 const MIN_WIDER_REGION_RATIO = 1.2;
@@ -29,17 +29,22 @@ const MIN_WIDER_REGION_RATIO = 1.2;
  */
 export async function recognizeLines(models: Models, frame: Frame): Promise<TextLine[]> {
   const lines = await readCompetingLines(models, frame, FIRST_DETECTION_SIDE, []);
-  const hasMainPrice = findFrameCandidates(lines, frame).some(isLikelyMainPrice);
-  return hasMainPrice ? lines : readCompetingLines(models, frame, SECOND_DETECTION_SIDE, lines);
+  if (lines === null || findFrameCandidates(lines, frame).some(isLikelyMainPrice)) {
+    return lines ?? [];
+  }
+  return (await readCompetingLines(models, frame, SECOND_DETECTION_SIDE, lines)) ?? [];
 }
 
-/** Adds lines to `knownLines`, tallest first, until the rest are too small to be the price. */
+/**
+ * Adds lines to `knownLines`, tallest first, until the rest are too small to be the price.
+ * Returns null for a page of text: it would take seconds, and a part of it could mislead.
+ */
 async function readCompetingLines(
   models: Models,
   frame: Frame,
   detectionSide: number,
   knownLines: TextLine[],
-): Promise<TextLine[]> {
+): Promise<TextLine[] | null> {
   const regions = mergeRegions(await detectRegions(models.runDetection, frame, detectionSide));
   const newRegions = regions.filter(
     (region) => !knownLines.some((line) => isSameText(region, line)),
@@ -47,9 +52,14 @@ async function readCompetingLines(
 
   const lines = [...knownLines];
   let priceHeight = getMaxPriceHeight(knownLines, frame);
-  for (const region of newRegions.slice(0, MAX_LINE_COUNT - knownLines.length)) {
+  let textLength = 0;
+  for (const region of newRegions) {
     if (region.height < MIN_COMPETING_HEIGHT * priceHeight) {
       break;
+    }
+    textLength += region.width / region.height;
+    if (textLength > MAX_TEXT_LENGTH) {
+      return null;
     }
     const otherRegions = regions.filter((other) => other !== region);
     const line = await readLine({ models, frame, region }, otherRegions);

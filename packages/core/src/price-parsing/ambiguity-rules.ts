@@ -77,7 +77,7 @@ function hasMisreadMultiplier({ tokens, marks, after }: PriceExpression): boolea
 /** "2 bin 500", "770 руб 59", "2 THB 120": the second number may be part of the amount. */
 function hasTrailingNumber({ after, numberText, multiplier }: PriceExpression): boolean {
   const [next, afterNext] = after;
-  if (next?.kind === "smallDigits") {
+  if (after.some((token) => token.kind === "smallDigits") && next?.kind !== "number") {
     return true;
   }
   if (!next || !/^\d+$/.test(next.text) || isUnit(afterNext) || afterNext?.mark) {

@@ -36,7 +36,7 @@ const COMPOUND_WORDS = [...KNOWN_WORDS.filter((word) => /[^\p{L}\p{M}]/u.test(wo
 /** Tried in order. A CJK character is a symbol: the recognizer emits one for unknown glyphs. */
 const TOKEN_PATTERNS: [TokenKind, RegExp][] = [
   ["number", /\d+(?:[.,']\d+)*/y],
-  ["number", /(?<=^|[ $€£])[.,]\d+(?:[.,']\d+)*/y],
+  ["number", /(?<=^|[ \p{Sc}])[.,]\d+(?:[.,']\d+)*/uy],
   ["smallDigits", new RegExp(`[${SUPERSCRIPT_DIGITS}]+`, "y")],
   ["word", /(?:(?![\u0e00-\u0e7f\u3000-\ud7ff])[\p{L}\p{M}])+/uy],
 ];

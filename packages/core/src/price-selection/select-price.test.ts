@@ -183,6 +183,11 @@ describe("confidence and defects", () => {
 });
 
 describe("small digits", () => {
+  it("rejects small digits that a stray symbol separates from the number", () => {
+    const line = updateCharacters(createLine("137*40"), "40", { isSmall: true });
+    expect(readLines([line]).reason).toBe("ambiguousFormat");
+  });
+
   it.each([
     ["4990", "90", "TRY", "49.9"],
     ["49,90", "90", "TRY", "49.9"],

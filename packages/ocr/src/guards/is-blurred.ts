@@ -2,15 +2,17 @@ import { type Bounds, getHeight, getHorizontalGap, getWidth } from "../image/bou
 import { getMedian } from "../image/statistics";
 import type { NumberLayout, NumberPatch } from "../layout/number-layout";
 import { isDigit } from "../recognition/line-character";
+import { hasMergedCents } from "./has-merged-cents";
 
 // The width of an edge, in digit heights. Blur erases small signs and cents first, then separators,
 // then digits, so the limit depends on the smallest detail that was or must be legible.
+const MAX_EDGE_WIDTH_WITH_MERGED_CENTS = 0.095;
 const MAX_EDGE_WIDTH_BESIDE_SMALL_GLYPH = 0.14;
 const MAX_EDGE_WIDTH = 0.165;
 const MAX_EDGE_WIDTH_WITH_SEPARATOR = 0.22;
 
 // In digit heights.
-const MAX_SMALL_GLYPH_HEIGHT = 0.85;
+const MAX_SMALL_GLYPH_HEIGHT = 0.95;
 const MAX_SMALL_GLYPH_GAP = 0.4;
 
 // Sensor noise would pass for sharp edges, so rows are summed and gradients span two pixels.
@@ -30,6 +32,9 @@ export function isBlurred(layout: NumberLayout): boolean {
 }
 
 function getMaxEdgeWidth(layout: NumberLayout): number {
+  if (hasMergedCents(layout)) {
+    return MAX_EDGE_WIDTH_WITH_MERGED_CENTS;
+  }
   if (layout.glyphs.some((glyph) => mayBeSmallNeighbor(glyph, layout))) {
     return MAX_EDGE_WIDTH_BESIDE_SMALL_GLYPH;
   }

@@ -8,7 +8,7 @@ import {
   uniteBounds,
 } from "../image/bounds";
 import { createSubregion, getCorners, type Region } from "../image/region";
-import { FOREGROUND_THRESHOLD } from "../layout/extract-foreground";
+import { hasForeground } from "../layout/extract-foreground";
 import type { NumberLayout, NumberPatch } from "../layout/number-layout";
 import { getText } from "../recognition/line-character";
 
@@ -19,6 +19,7 @@ const SEPARATOR_CLEARANCE = 0.25;
 const UNREAD_GLYPH_CLEARANCE = 0.1;
 const SMALL_DIGIT_CLEARANCE = 0.02;
 const DETACHED_CENTS_CLEARANCE = 1.2;
+const LEADING_SEPARATOR_CLEARANCE = 2;
 
 // Digits have empty corners, which must not count when the line is tilted.
 const VERTICAL_TEST_MARGINS = { x: -0.2, y: 0.03 };
@@ -53,10 +54,9 @@ export function isCutOff(frameSize: Size, region: Region, layout: NumberLayout):
   }
 
   const corners = getCorners(createSubregion(region, expandBounds(bounds, VERTICAL_TEST_MARGINS)));
-  const leftClearance = mayBeCents(layout, frameSize) ? DETACHED_CENTS_CLEARANCE : DIGIT_CLEARANCE;
   return (
     corners.some(({ y }) => y < 1 || y > frameSize.height - 1) ||
-    lacksClearance(bounds, leftClearance, DIGIT_CLEARANCE) ||
+    lacksClearance(bounds, getLeftClearance(layout, frameSize), DIGIT_CLEARANCE) ||
     findNeighbors(layout).some(isNeighborCutOff)
   );
 }
@@ -94,19 +94,24 @@ function isSeparator(glyph: Bounds, { bounds, digitHeight }: NumberLayout): bool
   );
 }
 
+function getLeftClearance(layout: NumberLayout, frameSize: Size): number {
+  if (/^\D/.test(getText(layout.characters))) {
+    return LEADING_SEPARATOR_CLEARANCE;
+  }
+  return mayBeCents(layout, frameSize) ? DETACHED_CENTS_CLEARANCE : DIGIT_CLEARANCE;
+}
+
 /** True for a short number that some shape precedes, which may be part of a taller digit. */
 function mayBeCents({ characters, digitHeight, patch }: NumberLayout, frameSize: Size): boolean {
   const isShort = /^\d{2,3}$/.test(getText(characters));
-  return isShort && digitHeight < MAX_CENTS_HEIGHT * frameSize.height && hasForegroundBefore(patch);
+  return isShort && digitHeight < MAX_CENTS_HEIGHT * frameSize.height && hasGlyphBefore(patch);
 }
 
-function hasForegroundBefore({ values, width, digitBounds }: NumberPatch): boolean {
-  for (let y = digitBounds.top; y < digitBounds.bottom; y++) {
-    for (let x = 0; x < digitBounds.left - 1; x++) {
-      if ((values[y * width + x] ?? 0) > FOREGROUND_THRESHOLD) {
-        return true;
-      }
-    }
-  }
-  return false;
+/** A shape that reaches both the first and the last row is the border of the label. */
+function hasGlyphBefore(patch: NumberPatch): boolean {
+  const { digitBounds, height } = patch;
+  const hasShapeInRows = (top: number, bottom: number): boolean =>
+    hasForeground(patch, { left: 0, top, right: digitBounds.left - 1, bottom });
+  const isBorder = hasShapeInRows(0, 1) && hasShapeInRows(height - 1, height);
+  return hasShapeInRows(digitBounds.top, digitBounds.bottom) && !isBorder;
 }

@@ -46,3 +46,14 @@ export function extractForeground(image: PlanarImage, textBounds: Bounds): GrayI
     values: projections.map((projection, index) => (frameMask[index] ? projection / contrast : 0)),
   };
 }
+
+export function hasForeground({ values, width }: GrayImage, bounds: Bounds): boolean {
+  for (let y = bounds.top; y < bounds.bottom; y++) {
+    for (let x = bounds.left; x < bounds.right; x++) {
+      if ((values[y * width + x] ?? 0) > FOREGROUND_THRESHOLD) {
+        return true;
+      }
+    }
+  }
+  return false;
+}

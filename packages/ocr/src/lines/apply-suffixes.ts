@@ -17,7 +17,7 @@ const MAX_DIGIT_EXTENT = 0.55;
 
 // What the line's reading may hold in the place of small digits.
 const MISREAD_CENTS = /[\d°"”]/;
-const TRAILING_NOISE = /[:·*'°"” ]*$/;
+const TRAILING_NOISE = /[:·*'°"” -]*$/;
 
 /** In old-style numerals 0, 1 and 2 are shorter than the other digits, so 300 looks like 3⁰⁰. */
 const OLD_STYLE_ENDING = /(?<![.,]\d*)[3-9][0-2]{2}$/;

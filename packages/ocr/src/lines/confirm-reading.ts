@@ -147,6 +147,7 @@ function isWeakSign({ text, confidence }: LineCharacter): boolean {
 function revealsOmission(vote: Vote, selectedVote: Vote): boolean {
   const getDigits = ({ reading }: Vote): string => getText(reading.filter(isDigit));
   return (
+    vote.isValid &&
     vote.confidence >= SUFFICIENT_CONFIDENCE &&
     getDigits(vote) === getDigits(selectedVote) &&
     vote.amounts.length > selectedVote.amounts.length

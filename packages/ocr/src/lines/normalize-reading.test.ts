@@ -19,6 +19,6 @@ it.each(["2 15.000", "49⁹⁰", "20.⁰⁰⁰", "1.299⁹⁰", "1.800.¹⁵", "
   },
 );
 
-it.each(["29°", '29"', "⁹⁰"])("marks the last digit of %j as partlyRead", (text) => {
+it.each(["29°", '29"', "⁹⁰", "₹.50"])("marks the last digit of %j as partlyRead", (text) => {
   expect(normalizeReading(createReading(text)).at(-1).defect).toBe("partlyRead");
 });

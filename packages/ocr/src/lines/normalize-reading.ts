@@ -1,19 +1,27 @@
 import {
   findMatches,
+  getText,
   type LineCharacter,
   type Reading,
   SEPARATED_GROUP,
+  setDefect,
 } from "../recognition/line-character";
 
 /** In a monospaced font, the model reads the blank around a separator as a space: "60, 700". */
 const SPACE_BESIDE_SEPARATOR = /(?<=\d[.,，]) (?=\d)|(?<=\d) (?=[.,，]\d)/g;
 /** Unreadable raised cents come out as a degree sign or a quotation mark: "29°". */
 const RAISED_MARK = /(?<=\d)[°"”]/g;
+/** The sign has absorbed a digit: "₹.50" for ₹1.50. Only dollar prices are printed this way. */
+const SIGN_BEFORE_SEPARATOR = /(?<!\d)(?!\$)\p{Sc}[.,]\d/u;
 const LEADING_GROUP = /(?<!\d\D{0,2})\d+/g;
 
 /** Removes the artefacts of the models that would change how `reading` is parsed. */
 export function normalizeReading(reading: Reading): Reading {
-  return normalizeSmallDigits(replaceRaisedMarks(removeMatches(reading, SPACE_BESIDE_SEPARATOR)));
+  const unspacedReading = removeMatches(reading, SPACE_BESIDE_SEPARATOR);
+  const normalizedReading = normalizeSmallDigits(replaceRaisedMarks(unspacedReading));
+  return SIGN_BEFORE_SEPARATOR.test(getText(reading))
+    ? setDefect(normalizedReading, "partlyRead")
+    : normalizedReading;
 }
 
 function isSmallGroup(group: Reading): boolean {

@@ -36,6 +36,10 @@ it("ignores a sign of low probability", () => {
   expect(getParserText(decodeSteps("B_5", "฿฿F", 0.4))).toBe("B5");
 });
 
+it("keeps a sign whose probability is split between two classes", () => {
+  expect(getParserText(decodeSteps("__5", "₱₽F", 0.5))).toBe("₱5");
+});
+
 it("marks small digits", () => {
   expect(getParserText(decodeSteps("4_9_9_0", "FFFFsss"))).toBe("49⁹⁰");
 });

@@ -14,7 +14,7 @@ export function decodeCharacters(
   glyphPredictions: readonly Prediction<GlyphClass>[],
 ): Reading {
   const glyphRuns = findClassRuns(glyphPredictions);
-  const signRuns = glyphRuns.filter(isSignRun);
+  const signRuns = findSignRuns(glyphRuns);
   const characters = findClassRuns(textPredictions)
     .flatMap(createCharacters)
     .filter(({ x }) => !signRuns.some((run) => isInRun(x, run)))
@@ -26,8 +26,15 @@ export function decodeCharacters(
   );
 }
 
-function isSignRun({ className, probability }: ClassRun<GlyphClass>): boolean {
-  return probability >= MIN_SIGN_PROBABILITY && SIGN_CLASSES.some((sign) => sign === className);
+/** Two weak signs side by side are one sign that the classifier cannot name: ₱ or ₽. */
+function findSignRuns(glyphRuns: readonly ClassRun<GlyphClass>[]): ClassRun<GlyphClass>[] {
+  const signRuns = glyphRuns.filter(({ className }) =>
+    SIGN_CLASSES.some((sign) => sign === className),
+  );
+  const weakRuns = signRuns.filter(({ probability }) => probability < MIN_SIGN_PROBABILITY);
+  return signRuns.filter(
+    (run) => !weakRuns.includes(run) || weakRuns.some(({ startStep }) => startStep === run.endStep),
+  );
 }
 
 /** A class of several letters, such as บาท, is spread evenly over its run. */

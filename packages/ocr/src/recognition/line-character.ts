@@ -34,9 +34,9 @@ export function findMatches(reading: Reading, pattern: RegExp): Reading[] {
   );
 }
 
-/** Returns each run of digits, with the separators between them. */
+/** Returns each run of digits, with its separators. */
 export function findNumbers(reading: Reading): Reading[] {
-  return findMatches(reading, /\d+([.,，]\d+)*/g).filter(
+  return findMatches(reading, /(^[.,，])?\d+([.,，]\d+)*/g).filter(
     (number) => getFullSizeDigits(number).length > 0,
   );
 }
