@@ -176,6 +176,13 @@ describe("confidence and defects", () => {
     ).toBe("noPrice");
   });
 
+  it.each([
+    ["USD", "accepted"],
+    ["THB", "rejected"],
+  ])("with source %s, a bare fraction is %s", (sourceCurrency, expectedStatus) => {
+    expect(readLines([createLine(".58")], sourceCurrency).status).toBe(expectedStatus);
+  });
+
   it("rejects a lone struck-through price", () => {
     const line = updateCharacters(createLine("120 TL"), "120", { defect: "struckThrough" });
     expect(readLines([line]).reason).toBe("noPrice");

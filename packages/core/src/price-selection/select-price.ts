@@ -1,3 +1,4 @@
+import { getCurrencySymbols } from "../currencies/currency-table";
 import { hasPriceFormat } from "../price-parsing/price-expression";
 import { isSecondaryPrice } from "../price-parsing/secondary-prices";
 import type { Rectangle } from "../recognition/geometry";
@@ -47,7 +48,8 @@ function findRecognitionFault(
   }
   const isUncertain =
     digits.some((digit) => digit.confidence < MIN_DIGIT_CONFIDENCE) ||
-    hasUncertainCurrency(candidate, sourceCurrency);
+    hasUncertainCurrency(candidate, sourceCurrency) ||
+    lacksIntegerPart(candidate, sourceCurrency);
   if (isUncertain) {
     return "lowConfidence";
   }
@@ -63,6 +65,12 @@ function hasUncertainCurrency(
     return false;
   }
   return expression.tokens.some((token) => token.mark && !isConfidentMark(line, token));
+}
+
+/** Only dollar prices are printed as a bare ".58". Elsewhere, the digits before it were missed. */
+function lacksIntegerPart({ expression }: PriceCandidate, sourceCurrency: string): boolean {
+  const isBareFraction = /^[.,]/.test(expression.numberText) && expression.marks.length === 0;
+  return isBareFraction && !getCurrencySymbols(sourceCurrency).includes("$");
 }
 
 /** A tiny plain number or unit price is selected only when the main price was not recognized. */
