@@ -94,6 +94,12 @@ describe("rejections", () => {
     ).toBe("blurred");
   });
 
+  it("rejects a legible digit beside a blurred multiplier", async () => {
+    const price = { digits: "8", suffix: " ribu", affixHeight: 0.56 };
+    const tag = { price, faceName: "Prompt_500Medium", digitHeightRatio: 0.29, blurRatio: 0.12 };
+    expect(await scanTag(tag)).toBe("blurred");
+  });
+
   it.each(["left", "right"])("rejects a price that the %s edge cuts", async (edge) => {
     expect(
       await scanTag({ price: { digits: "342.750" }, cutOff: { edge, hiddenDigitCount: 1 } }),

@@ -14,6 +14,7 @@ import { PRICE_WORDS } from "./vocabulary";
 /** Characters that a recognizer confuses with digits. */
 const DIGIT_LOOKALIKES = /^[oilsbzgqdоз|!?]+$/;
 
+const SINGLE_LETTER = /^[a-z]$/;
 /** Latin, Greek and Cyrillic, where a space is expected between a word and a number. */
 const SPACED_SCRIPT = /^[a-z\u00c0-\u052f]/;
 
@@ -21,14 +22,15 @@ function isUnknownWord(token: Token | undefined): boolean {
   return token?.kind === "word" && !isTokenIn(token, PRICE_WORDS);
 }
 
-/** "l5.000", "O,99", "A4". A formatted price may follow a word directly: "TOTAL25.000". */
+/** "l5.000", "O,99", "T.810", "A4". A formatted price may follow a word: "TOTAL25.000". */
 function hasLetterPrefix(expression: PriceExpression): boolean {
   const prefix = getContiguousPrefix(expression);
   if (!prefix || expression.tokens[0]?.kind !== "number") {
     return false;
   }
   if (isSeparator(prefix)) {
-    return DIGIT_LOOKALIKES.test(expression.before[1]?.text ?? "");
+    const word = expression.before[1]?.text ?? "";
+    return DIGIT_LOOKALIKES.test(word) || SINGLE_LETTER.test(word);
   }
   const isCode = isUnknownWord(prefix) && SPACED_SCRIPT.test(prefix.text);
   const isInsideNumber =
@@ -38,6 +40,12 @@ function hasLetterPrefix(expression: PriceExpression): boolean {
   return (
     DIGIT_LOOKALIKES.test(prefix.text) || isInsideNumber || (isCode && !hasPriceFormat(expression))
   );
+}
+
+/** "B.810", "T.810": a one-letter mark before a separator may be a misread leading digit. */
+function hasLetterMarkBeforeSeparator({ tokens }: PriceExpression): boolean {
+  const [first, second] = tokens;
+  return /^[a-z][.,](?![a-z])/.test(`${first?.text}${second?.text}`);
 }
 
 /** "15.0O0", "15.OOO", "7UP". */
@@ -113,6 +121,7 @@ function hasUncertainMark({ before, after, marks }: PriceExpression): boolean {
 
 const AMBIGUITY_RULES = [
   hasLetterPrefix,
+  hasLetterMarkBeforeSeparator,
   hasLetterSuffix,
   hasUncertainMultiplier,
   hasMisreadMultiplier,

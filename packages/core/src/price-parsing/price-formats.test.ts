@@ -235,6 +235,8 @@ describe("non-prices", () => {
   it.each([
     ["Rp 15.0O0", "IDR"],
     ["l5.000", "IDR"],
+    ["B.810", "THB"],
+    ["T.810", "TRY"],
     ["Rp 15.OOO", "IDR"],
     ["O,99 TL", "TRY"],
   ])("repairs no letter in %j, source %s", (text, sourceCurrency) => {

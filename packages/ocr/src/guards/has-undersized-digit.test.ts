@@ -19,3 +19,11 @@ it("returns false for raised cents that were read as small digits", () => {
 it("returns true for a small sign that was read as the first digit", () => {
   expect(hasUndersizedDigit(drawBlockText("13.50", { heights: [14] }).layout)).toBe(true);
 });
+
+it("returns true when the read position of a raised digit is just outside its glyph", () => {
+  const { layout } = drawBlockText("495", { heights: [30, 30, 18] });
+  const [first, second, last] = layout.characters;
+  expect(hasUndersizedDigit({ ...layout, characters: [first, second, { ...last, x: 51 }] })).toBe(
+    true,
+  );
+});

@@ -7,13 +7,16 @@ import { hasMergedCents } from "./has-merged-cents";
 // The width of an edge, in digit heights. Blur erases small signs and cents first, then separators,
 // then digits, so the limit depends on the smallest detail that was or must be legible.
 const MAX_EDGE_WIDTH_WITH_MERGED_CENTS = 0.095;
-const MAX_EDGE_WIDTH_BESIDE_SMALL_GLYPH = 0.14;
+const MAX_EDGE_WIDTH_BESIDE_SMALL_GLYPH = { highResolution: 0.11, lowResolution: 0.14 };
 const MAX_EDGE_WIDTH = 0.165;
 const MAX_EDGE_WIDTH_WITH_SEPARATOR = 0.22;
 
 // In digit heights.
 const MAX_SMALL_GLYPH_HEIGHT = 0.95;
 const MAX_SMALL_GLYPH_GAP = 0.4;
+
+/** In frame pixels. Below it, a wide edge comes partly from the resolution and not from blur. */
+const HIGH_RESOLUTION_DIGIT_HEIGHT = 50;
 
 // Sensor noise would pass for sharp edges, so rows are summed and gradients span two pixels.
 const ROWS_PER_BAND = 3;
@@ -36,7 +39,8 @@ function getMaxEdgeWidth(layout: NumberLayout): number {
     return MAX_EDGE_WIDTH_WITH_MERGED_CENTS;
   }
   if (layout.glyphs.some((glyph) => mayBeSmallNeighbor(glyph, layout))) {
-    return MAX_EDGE_WIDTH_BESIDE_SMALL_GLYPH;
+    const { highResolution, lowResolution } = MAX_EDGE_WIDTH_BESIDE_SMALL_GLYPH;
+    return layout.digitHeight >= HIGH_RESOLUTION_DIGIT_HEIGHT ? highResolution : lowResolution;
   }
   return layout.characters.every(isDigit) ? MAX_EDGE_WIDTH : MAX_EDGE_WIDTH_WITH_SEPARATOR;
 }

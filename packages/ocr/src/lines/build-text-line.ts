@@ -18,7 +18,10 @@ export function buildTextLine(
   reading: Reading,
   layouts: readonly NumberLayout[],
 ): TextLine {
-  const numbers = layouts.map((layout) => ({ layout, defect: findDefect(frame, region, layout) }));
+  const numbers = layouts.map((layout) => ({
+    layout,
+    defect: findDefect(frame, region, reading, layout),
+  }));
   const characters = reading.map(({ x, ...character }): TextCharacter => {
     const number = numbers.find(({ layout }) => layout.characters.some((other) => other.x === x));
     const box = getCharacterBox(region, x, number?.layout);
