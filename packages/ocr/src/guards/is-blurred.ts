@@ -7,7 +7,8 @@ import { hasMergedCents } from "./has-merged-cents";
 // The width of an edge, in digit heights. Blur erases small signs and cents first, then separators,
 // then digits, so the limit depends on the smallest detail that was or must be legible.
 const MAX_EDGE_WIDTH_WITH_MERGED_CENTS = 0.095;
-const MAX_EDGE_WIDTH_BESIDE_SMALL_GLYPH = { highResolution: 0.11, lowResolution: 0.14 };
+const MAX_EDGE_WIDTH_AT_HIGH_RESOLUTION = 0.12;
+const MAX_EDGE_WIDTH_BESIDE_SMALL_GLYPH = 0.14;
 const MAX_EDGE_WIDTH = 0.165;
 const MAX_EDGE_WIDTH_WITH_SEPARATOR = 0.22;
 
@@ -16,7 +17,7 @@ const MAX_SMALL_GLYPH_HEIGHT = 0.95;
 const MAX_SMALL_GLYPH_GAP = 0.4;
 
 /** In frame pixels. Below it, a wide edge comes partly from the resolution and not from blur. */
-const HIGH_RESOLUTION_DIGIT_HEIGHT = 50;
+const HIGH_RESOLUTION_DIGIT_HEIGHT = 40;
 
 // Sensor noise would pass for sharp edges, so rows are summed and gradients span two pixels.
 const ROWS_PER_BAND = 3;
@@ -38,11 +39,14 @@ function getMaxEdgeWidth(layout: NumberLayout): number {
   if (hasMergedCents(layout)) {
     return MAX_EDGE_WIDTH_WITH_MERGED_CENTS;
   }
-  if (layout.glyphs.some((glyph) => mayBeSmallNeighbor(glyph, layout))) {
-    const { highResolution, lowResolution } = MAX_EDGE_WIDTH_BESIDE_SMALL_GLYPH;
-    return layout.digitHeight >= HIGH_RESOLUTION_DIGIT_HEIGHT ? highResolution : lowResolution;
+  const hasSmallNeighbor = layout.glyphs.some((glyph) => mayBeSmallNeighbor(glyph, layout));
+  if (!hasSmallNeighbor && !layout.characters.every(isDigit)) {
+    return MAX_EDGE_WIDTH_WITH_SEPARATOR;
   }
-  return layout.characters.every(isDigit) ? MAX_EDGE_WIDTH : MAX_EDGE_WIDTH_WITH_SEPARATOR;
+  if (layout.digitHeight >= HIGH_RESOLUTION_DIGIT_HEIGHT) {
+    return MAX_EDGE_WIDTH_AT_HIGH_RESOLUTION;
+  }
+  return hasSmallNeighbor ? MAX_EDGE_WIDTH_BESIDE_SMALL_GLYPH : MAX_EDGE_WIDTH;
 }
 
 /** True for a small glyph beside the digits, and for a shape in which one has merged with them. */

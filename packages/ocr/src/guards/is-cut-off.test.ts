@@ -36,3 +36,8 @@ it("returns true for two digits that follow a taller shape at the left edge", ()
   const extraShapes = [{ left: -30, top: -15, right: -16, bottom: 45 }];
   expect(checkCutOff("90", { origin: { x: 30, y: 60 }, extraShapes })).toBe(true);
 });
+
+it("returns true for a shifted unread digit between a single digit and the edge", () => {
+  const extraShapes = [{ left: 14, top: -10, right: 30, bottom: 20 }];
+  expect(checkCutOff("4", { origin: { x: 280, y: 60 }, extraShapes })).toBe(true);
+});

@@ -3,6 +3,7 @@ import {
   type Bounds,
   containsX,
   expandBounds,
+  getHeight,
   getHorizontalGap,
   getWidth,
   uniteBounds,
@@ -28,9 +29,13 @@ const HORIZONTAL_TEST_MARGINS = { x: 0, y: -0.15 };
 // In digit heights.
 const MAX_NEIGHBOR_GAP = 0.55;
 const MAX_DIGIT_OVERHANG = 0.12;
+/** The tilt of a short number is not measured, so its next digit can be shifted up or down. */
+const MAX_DIGIT_SHIFT = 0.25;
 const SMALL_DIGIT_PITCH = 0.4;
 const MAX_SEPARATOR_GAP = 0.45;
 const MAX_SEPARATOR_SIZE = 0.35;
+
+const MAX_SHORT_NUMBER_LENGTH = 2;
 
 /** A fraction of the frame's height. Taller digits leave no room for a larger number beside them. */
 const MAX_CENTS_HEIGHT = 0.45;
@@ -81,9 +86,11 @@ function getNeighborClearance(glyph: Bounds, layout: NumberLayout): number {
   return isRead ? SMALL_DIGIT_CLEARANCE : UNREAD_GLYPH_CLEARANCE;
 }
 
-function mayBeDigit(glyph: Bounds, { bounds, digitHeight }: NumberLayout): boolean {
+function mayBeDigit(glyph: Bounds, { bounds, characters, digitHeight }: NumberLayout): boolean {
   const overhang = Math.max(bounds.top - glyph.top, glyph.bottom - bounds.bottom);
-  return overhang < MAX_DIGIT_OVERHANG * digitHeight;
+  const isDigitSized = Math.abs(getHeight(glyph) - digitHeight) < MAX_DIGIT_OVERHANG * digitHeight;
+  const mayBeShifted = isDigitSized && characters.length <= MAX_SHORT_NUMBER_LENGTH;
+  return overhang < (mayBeShifted ? MAX_DIGIT_SHIFT : MAX_DIGIT_OVERHANG) * digitHeight;
 }
 
 function isSeparator(glyph: Bounds, { bounds, digitHeight }: NumberLayout): boolean {
