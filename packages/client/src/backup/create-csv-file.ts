@@ -37,7 +37,9 @@ const CSV_COLUMNS: Record<string, (entry: Entry, session: Session | undefined) =
 };
 
 function formatRows(rows: CsvCell[][]): string {
-  return Papa.unparse(rows, { newline: LINE_END, escapeFormulae: FORMULA_PATTERN }) + LINE_END;
+  const text = Papa.unparse(rows, { newline: LINE_END, escapeFormulae: FORMULA_PATTERN });
+  // Unlike `+`, `join` copies `text` into one flat string, which frees the fragment of each cell.
+  return [text, LINE_END].join("");
 }
 
 /** Holds the days that the user's tier may see, oldest first. */
