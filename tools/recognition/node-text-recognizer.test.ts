@@ -57,6 +57,13 @@ describe("small digits", () => {
     expect(await scanTag({ price: { digits: "20", smallDigits: ".000" } })).toBe("20000 IDR");
   });
 
+  it("rejects small cents that are blurred", async () => {
+    const price = { digits: "49", smallDigits: "90", smallDigitHeight: 0.25 };
+    expect(await scanTag({ price, digitHeightRatio: 0.12, blurRatio: 0.05 }, "TRY")).toBe(
+      "blurred",
+    );
+  });
+
   it("rejects cents that are too small to read", async () => {
     const price = { digits: "49", smallDigits: "90", smallDigitHeight: 0.22 };
     expect(await scanTag({ price, digitHeightRatio: 0.12, blurRatio: 0.035 }, "TRY")).toBe(

@@ -42,7 +42,7 @@ function hasLetterPrefix(expression: PriceExpression): boolean {
   );
 }
 
-/** "B.810", "T.810": a one-letter mark before a separator may be a misread leading digit. */
+/** "B.810": a one-letter mark before a separator may be a misread leading digit. */
 function hasLetterMarkBeforeSeparator({ tokens }: PriceExpression): boolean {
   const [first, second] = tokens;
   return /^[a-z][.,](?![a-z])/.test(`${first?.text}${second?.text}`);
